@@ -48,3 +48,39 @@ export interface Work {
   /** The work's page at its source. */
   cardUrl: string;
 }
+
+export type Era = 'premodern' | 'meiji' | 'taisho' | 'showa' | 'postwar';
+
+export type LengthBand = 'short' | 'medium' | 'long';
+
+export type CollectionId = 'mostRead' | 'tenMinutes' | 'children' | 'poetry' | 'library';
+
+/** An empty list accepts every value. */
+export interface Filters {
+  category: Category[];
+  orthography: Orthography[];
+  era: (Era | 'unknown')[];
+  length: LengthBand[];
+}
+
+export interface SearchResult {
+  /** Exact titles first, then by popularity. */
+  workIds: string[];
+  /** The best few people whose name matches the whole query. */
+  authors: Author[];
+}
+
+/** Lists of work ids are in popularity order. */
+export interface Catalogue {
+  /** Returns the same object for the same id. */
+  getWork(id: string): Work | undefined;
+  getAuthor(id: string): Author | undefined;
+  /** The authors, translators and editors of a work. */
+  getContributors(workId: string): Author[];
+  /** Every work that the person wrote, translated or edited. */
+  getAuthorWorkIds(authorId: string): string[];
+  getCollectionWorkIds(collectionId: CollectionId): string[];
+  /** The rotation of Today's book, in its own order. */
+  getFeaturedWorkIds(): string[];
+  searchWorks(query: string, filters?: Partial<Filters>): SearchResult;
+}
