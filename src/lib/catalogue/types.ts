@@ -68,6 +68,8 @@ export interface SearchResult {
   workIds: string[];
   /** The best few people whose name matches the whole query. */
   authors: Author[];
+  /** Nothing matched as typed, so one wrong, missing or added character was accepted. */
+  isApproximate: boolean;
 }
 
 /** Lists of work ids are in popularity order. */

@@ -1,0 +1,76 @@
+import { createSearchKey, FIELD_SEPARATOR } from '../japanese/searchText';
+import { getWorkFacets } from './facets';
+import { joinLines } from './lineTable';
+import { encodeAuthorRecord, encodeWorkRecord, encodeWorkUrls, type Snapshot } from './snapshot';
+import type { Author, Work } from './types';
+
+export interface WorkEntry extends Work {
+  subtitleKana?: string;
+  /** Everyone credited, if that is more than authorId. */
+  contributorIds?: string[];
+}
+
+export interface AuthorEntry extends Author {
+  /** More spellings to search by, with a space between the parts of the name. */
+  aliases?: string[];
+}
+
+export interface CatalogueContents {
+  works: WorkEntry[];
+  authors: AuthorEntry[];
+  /** The rotation of Today's book. */
+  featuredWorkIds?: string[];
+}
+
+const UNRANKED = Number.MAX_SAFE_INTEGER;
+
+function encloseKey(key: string): string {
+  return FIELD_SEPARATOR + key + FIELD_SEPARATOR;
+}
+
+/** Returns the name starting at each of its parts, so that either order matches as a prefix. */
+function getNameRotations(name: string): string[] {
+  const parts = name.split(/[\s・]+/);
+  return parts.map((_, index) => [...parts.slice(index), ...parts.slice(0, index)].join(''));
+}
+
+function createAuthorKey({ name, nameKana, aliases = [] }: AuthorEntry): string {
+  const forms = [name, nameKana, ...aliases].flatMap(getNameRotations);
+  return encloseKey(createSearchKey(forms, []));
+}
+
+function groupRowsByAuthor(works: WorkEntry[]): Map<string, number[]> {
+  const rowsByAuthorId = new Map<string, number[]>();
+  works.forEach((work, row) => {
+    for (const authorId of new Set([work.authorId, ...(work.contributorIds ?? [])])) {
+      rowsByAuthorId.set(authorId, [...(rowsByAuthorId.get(authorId) ?? []), row]);
+    }
+  });
+  return rowsByAuthorId;
+}
+
+/** Sorts works by popularity, keeping the given order of unranked ones, and builds the columns. */
+export function encodeSnapshot(contents: CatalogueContents): Snapshot {
+  const works = [...contents.works].sort(
+    (left, right) => (left.popularityRank ?? UNRANKED) - (right.popularityRank ?? UNRANKED),
+  );
+  const rowsByAuthorId = groupRowsByAuthor(works);
+  const getRows = (author: Author) => rowsByAuthorId.get(author.id) ?? [];
+  const authors = [...contents.authors].sort(
+    (left, right) => (getRows(left)[0] ?? UNRANKED) - (getRows(right)[0] ?? UNRANKED),
+  );
+  const encodeWorks = (encode: (work: WorkEntry) => string) => joinLines(works.map(encode));
+  return {
+    workIds: encodeWorks(work => work.id),
+    workRecords: encodeWorks(encodeWorkRecord),
+    workUrls: encodeWorks(encodeWorkUrls),
+    titleKeys: encodeWorks(work => encloseKey(createSearchKey([work.title], [work.titleKana]))),
+    subtitleKeys: encodeWorks(work => createSearchKey([work.subtitle], [work.subtitleKana ?? ''])),
+    workFacets: works.map(getWorkFacets),
+    authorIds: joinLines(authors.map(author => author.id)),
+    authorRecords: joinLines(authors.map(encodeAuthorRecord)),
+    authorKeys: joinLines(authors.map(createAuthorKey)),
+    authorWorkRows: authors.map(getRows),
+    featuredWorkIds: contents.featuredWorkIds ?? [],
+  };
+}
