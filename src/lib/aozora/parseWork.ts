@@ -6,8 +6,17 @@ import { normalizeCharacters } from './normalizeCharacters';
 import { getPlainText } from './plainText';
 import { splitSections, type WorkSections } from './splitSections';
 
-function splitLines(text: string): string[] {
-  return decodeAccents(normalizeCharacters(text.replace(/\r\n?/g, '\n'))).split('\n');
+function normalizeLineEnds(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
+function* splitLines(sourceText: string): Task<string[]> {
+  let text = sourceText;
+  for (const convertText of [normalizeLineEnds, normalizeCharacters, decodeAccents]) {
+    text = convertText(text);
+    yield 0;
+  }
+  return text.split('\n');
 }
 
 function* parseSections({
@@ -26,8 +35,8 @@ function* parseSections({
 }
 
 /** The interruptible form of parseWork. */
-export function createParseTask(fileText: string): Task<WorkDocument> {
-  return parseSections(splitSections(splitLines(fileText)));
+export function* createParseTask(fileText: string): Task<WorkDocument> {
+  return yield* parseSections(splitSections(yield* splitLines(fileText)));
 }
 
 /** Parses a whole archive file. Throws only WorkLimitError. */
@@ -37,7 +46,6 @@ export function parseWork(fileText: string): WorkDocument {
 
 /** Parses body text that has no header or colophon. */
 export function parseMarkup(markup: string): WorkDocument {
-  return runTask(
-    parseSections({ headerLines: [], bodyLines: splitLines(markup), colophonLines: [] }),
-  );
+  const bodyLines = runTask(splitLines(markup));
+  return runTask(parseSections({ headerLines: [], bodyLines, colophonLines: [] }));
 }
