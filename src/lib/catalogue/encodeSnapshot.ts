@@ -1,4 +1,4 @@
-import { createSearchKey, FIELD_SEPARATOR } from '../japanese/searchText';
+import { createSearchKey, FIELD_SEPARATOR, normalizeSearchText } from '../japanese/searchText';
 import { getWorkFacets } from './facets';
 import { joinLines } from './lineTable';
 import { encodeAuthorRecord, encodeWorkRecord, encodeWorkUrls, type Snapshot } from './snapshot';
@@ -26,6 +26,12 @@ const UNRANKED = Number.MAX_SAFE_INTEGER;
 
 function encloseKey(key: string): string {
   return FIELD_SEPARATOR + key + FIELD_SEPARATOR;
+}
+
+/** A space precedes each subtitle field, so that it never matches as the start of a title. */
+function createTitleKey({ title, titleKana, subtitle, subtitleKana = '' }: WorkEntry): string {
+  const subtitleFields = [subtitle, subtitleKana].filter(Boolean).map(normalizeSearchText);
+  return [encloseKey(createSearchKey([title], [titleKana])), ...subtitleFields].join(' ');
 }
 
 /** Returns the name starting at each of its parts, so that either order matches as a prefix. */
@@ -64,8 +70,7 @@ export function encodeSnapshot(contents: CatalogueContents): Snapshot {
     workIds: encodeWorks(work => work.id),
     workRecords: encodeWorks(encodeWorkRecord),
     workUrls: encodeWorks(encodeWorkUrls),
-    titleKeys: encodeWorks(work => encloseKey(createSearchKey([work.title], [work.titleKana]))),
-    subtitleKeys: encodeWorks(work => createSearchKey([work.subtitle], [work.subtitleKana ?? ''])),
+    titleKeys: encodeWorks(createTitleKey),
     workFacets: works.map(getWorkFacets),
     authorIds: joinLines(authors.map(author => author.id)),
     authorRecords: joinLines(authors.map(encodeAuthorRecord)),

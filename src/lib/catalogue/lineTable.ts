@@ -1,7 +1,7 @@
 /** Row access to a string of lines that each end in a line feed, without splitting it. */
 export interface LineTable {
   getLine(row: number): string;
-  /** The ascending rows in which the regular expression source matches. */
+  /** The ascending rows in which the regular expression source matches; it must not match ''. */
   findRows(pattern: string): number[];
 }
 
@@ -19,21 +19,18 @@ function findLineOffsets(text: string): number[] {
 }
 
 export function createLineTable(text: string): LineTable {
-  let cachedOffsets: number[] | undefined;
-  const getOffsets = () => (cachedOffsets ??= findLineOffsets(text));
+  const offsets = findLineOffsets(text);
 
   return {
     getLine(row) {
-      const offsets = getOffsets();
       return text.slice(offsets[row], offsets[row + 1] - 1);
     },
     // One native scan of the whole text costs far less without a JIT than one call per line.
     findRows(pattern) {
-      const offsets = getOffsets();
       const expression = new RegExp(pattern, 'g');
       const rows: number[] = [];
       let row = 0;
-      while (expression.test(text) && expression.lastIndex < text.length) {
+      while (expression.test(text)) {
         const matchEnd = expression.lastIndex;
         while (offsets[row + 1] <= matchEnd) {
           row++;

@@ -5,7 +5,6 @@ import type { Snapshot } from './snapshot';
 
 interface SearchIndex {
   titles: LineTable;
-  subtitles: LineTable;
   authors: LineTable;
   authorWorkRows: number[][];
   workCount: number;
@@ -36,35 +35,23 @@ function findAuthorRows(index: SearchIndex, { text, pattern }: Term): number[] {
   return index.authors.findRows(PHONETIC_TERM.test(text) ? `\\t${pattern}` : pattern);
 }
 
-/** Returns the ascending rows in which every term matches a title, subtitle or contributor. */
-function findWorkRows(index: SearchIndex, terms: Term[]): number[] {
+/** Returns, for each work row, how many leading terms match its title, subtitle or contributors. */
+function countMatchedTerms(index: SearchIndex, terms: Term[], authorRowsByTerm: number[][]) {
   const matchCounts = new Uint8Array(index.workCount);
   for (const [termIndex, term] of terms.entries()) {
-    let hasMatch = false;
-    const rowLists = [
-      index.titles.findRows(term.pattern),
-      index.subtitles.findRows(term.pattern),
-      ...findAuthorRows(index, term).map(authorRow => index.authorWorkRows[authorRow]),
-    ];
-    for (const rows of rowLists) {
-      for (let position = 0; position < rows.length; position++) {
-        if (matchCounts[rows[position]] === termIndex) {
-          matchCounts[rows[position]]++;
-          hasMatch = true;
-        }
+    const authorWorkRows = authorRowsByTerm[termIndex].map(row => index.authorWorkRows[row]);
+    const rows = index.titles.findRows(term.pattern).concat(...authorWorkRows);
+    for (let position = 0; position < rows.length; position++) {
+      const row = rows[position];
+      if (matchCounts[row] === termIndex) {
+        matchCounts[row] = termIndex + 1;
       }
     }
-    if (!hasMatch) {
-      return [];
+    if (!matchCounts.includes(termIndex + 1)) {
+      break;
     }
   }
-  const workRows: number[] = [];
-  for (let row = 0; row < matchCounts.length; row++) {
-    if (matchCounts[row] === terms.length) {
-      workRows.push(row);
-    }
-  }
-  return workRows;
+  return matchCounts;
 }
 
 /** Returns title patterns, best first, whose matches are listed ahead of more popular works. */
@@ -83,25 +70,30 @@ function getPriorityPatterns(terms: Term[]): string[] {
     : [exactPattern];
 }
 
-function rankRows(index: SearchIndex, rows: number[], terms: Term[]): number[] {
-  if (rows.length < 2) {
-    return rows;
+/** Returns the rows that match every term, in display order. Modifies matchCounts. */
+function rankRows(index: SearchIndex, matchCounts: Uint8Array, terms: Term[]): number[] {
+  const termCount = terms.length;
+  const rankedRows: number[] = [];
+  const patterns = matchCounts.includes(termCount) ? getPriorityPatterns(terms) : [];
+  for (const row of patterns.flatMap(pattern => index.titles.findRows(pattern))) {
+    if (matchCounts[row] === termCount) {
+      rankedRows.push(row);
+      matchCounts[row] = 0;
+    }
   }
-  const patterns = getPriorityPatterns(terms);
-  const priorities = new Uint8Array(index.workCount).fill(patterns.length);
-  for (let priority = patterns.length - 1; priority >= 0; priority--) {
-    index.titles.findRows(patterns[priority]).forEach(row => (priorities[row] = priority));
+  for (let row = 0, rowCount = matchCounts.length; row < rowCount; row++) {
+    if (matchCounts[row] === termCount) {
+      rankedRows.push(row);
+    }
   }
-  const groups = Array.from({ length: patterns.length + 1 }, (): number[] => []);
-  rows.forEach(row => groups[priorities[row]].push(row));
-  return groups.reduce((rankedRows, group) => rankedRows.concat(group));
+  return rankedRows;
 }
 
 function matchTerms(index: SearchIndex, terms: Term[]): RowMatches {
-  const [firstAuthorRows, ...otherAuthorRows] = terms.map(term => findAuthorRows(index, term));
+  const authorRowsByTerm = terms.map(term => findAuthorRows(index, term));
   return {
-    workRows: rankRows(index, findWorkRows(index, terms), terms),
-    authorRows: firstAuthorRows.filter(row => otherAuthorRows.every(rows => rows.includes(row))),
+    workRows: rankRows(index, countMatchedTerms(index, terms, authorRowsByTerm), terms),
+    authorRows: authorRowsByTerm.reduce((left, right) => left.filter(row => right.includes(row))),
     isApproximate: false,
   };
 }
@@ -154,7 +146,6 @@ function searchRows(index: SearchIndex, query: string): RowMatches {
 export function createRowSearch(snapshot: Snapshot): (query: string) => RowMatches {
   const index: SearchIndex = {
     titles: createLineTable(snapshot.titleKeys),
-    subtitles: createLineTable(snapshot.subtitleKeys),
     authors: createLineTable(snapshot.authorKeys),
     authorWorkRows: snapshot.authorWorkRows,
     workCount: snapshot.workFacets.length,

@@ -9,9 +9,8 @@ export interface Snapshot {
   workRecords: string;
   /** Apart from workRecords, because engines store pure ASCII at one byte a character. */
   workUrls: string;
-  /** The normalized title and its reading, each enclosed in tabs. */
+  /** The normalized title and its reading, each enclosed in tabs, then the subtitle and its reading. */
   titleKeys: string;
-  subtitleKeys: string;
   workFacets: number[];
   authorIds: string;
   authorRecords: string;
@@ -109,7 +108,6 @@ export function mergeSnapshots(base: Snapshot, addition: Snapshot): Snapshot {
     workRecords: base.workRecords + addition.workRecords,
     workUrls: base.workUrls + addition.workUrls,
     titleKeys: base.titleKeys + addition.titleKeys,
-    subtitleKeys: base.subtitleKeys + addition.subtitleKeys,
     workFacets: base.workFacets.concat(addition.workFacets),
     authorIds: base.authorIds + addition.authorIds,
     authorRecords: base.authorRecords + addition.authorRecords,
