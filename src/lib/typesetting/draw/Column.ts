@@ -1,0 +1,51 @@
+import type { TextRange } from '../../document/types';
+import type { Line } from '../breakLines';
+import { roundToPixel } from '../lengths';
+import { positionCells, type PositionedCell } from '../positionCells';
+import type { Point, Rect, Rule, TapTarget, TextMetrics } from '../types';
+import { RunBuilder } from './RunBuilder';
+
+/** In em. */
+const RULE_THICKNESS = 0.045;
+
+/** One line at its position on the page, and what has been drawn for it. */
+export class Column {
+  readonly x: number;
+  readonly top: number;
+  readonly cells: PositionedCell[];
+  readonly builder: RunBuilder;
+  readonly rules: Rule[] = [];
+  readonly tapTargets: TapTarget[] = [];
+  readonly laneRects: Rect[] = [];
+
+  constructor(
+    readonly line: Line,
+    origin: Point,
+  ) {
+    this.x = origin.x;
+    this.top = origin.y;
+    this.cells = positionCells(line, origin);
+    this.builder = new RunBuilder(line.measured.metrics.pixelRatio);
+  }
+
+  /** range is in offsets of the work. */
+  getCells(range: TextRange): PositionedCell[] {
+    return this.cells.filter(({ start, end }) => end > range.start && start < range.end);
+  }
+}
+
+export function getRuleThickness({ fontSize, pixelRatio }: TextMetrics): number {
+  return roundToPixel(fontSize * RULE_THICKNESS, pixelRatio);
+}
+
+export type BoxEdge = 'top' | 'right' | 'bottom' | 'left';
+
+export function createBoxRules(rect: Rect, edges: BoxEdge[], thickness: number): Rule[] {
+  const edgeRects: Record<BoxEdge, Rect> = {
+    top: { ...rect, height: thickness },
+    right: { ...rect, x: rect.x + rect.width - thickness, width: thickness },
+    bottom: { ...rect, y: rect.y + rect.height - thickness, height: thickness },
+    left: { ...rect, width: thickness },
+  };
+  return edges.map(edge => ({ ...edgeRects[edge], lineStyle: 'solid' }));
+}

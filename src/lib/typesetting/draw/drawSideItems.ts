@@ -1,0 +1,123 @@
+import type { EmphasisMark, SideLineStyle } from '../../document/types';
+import { splitGraphemes } from '../labels';
+import { floorToPixel, sumLengths } from '../lengths';
+import { Flag, type SideItem } from '../measure/MeasuredParagraph';
+import type { PositionedCell } from '../positionCells';
+import { getBoundingRect } from '../rects';
+import type { Rect } from '../types';
+import { getRuleThickness, type Column } from './Column';
+
+/** scale is relative to the ruby size; the geometric marks fill their em box, the sesame does not. */
+const EMPHASIS_GLYPHS: Record<EmphasisMark, { glyph: string; scale: number }> = {
+  sesame: { glyph: '﹅', scale: 0.8 },
+  openSesame: { glyph: '﹆', scale: 0.9 },
+  circle: { glyph: '●', scale: 0.6 },
+  openCircle: { glyph: '○', scale: 0.7 },
+  triangle: { glyph: '▲', scale: 0.7 },
+  openTriangle: { glyph: '△', scale: 0.7 },
+  doubleCircle: { glyph: '◎', scale: 0.8 },
+  fisheye: { glyph: '◉', scale: 0.8 },
+  cross: { glyph: '×', scale: 1 },
+};
+
+/** In em, at each end of a side line, so that adjacent lines stay distinct. */
+const SIDE_LINE_INSET = 0.06;
+
+function getItemArea(column: Column, item: SideItem, cells: PositionedCell[]): Rect {
+  const { y, height } = getBoundingRect(cells);
+  const isRight = item.annotation.side === 'right';
+  return {
+    x: isRight ? column.x + item.distance : column.x - item.distance - item.thickness,
+    y,
+    width: item.thickness,
+    height: height - cells[cells.length - 1].expansion,
+  };
+}
+
+/** Returns the share of a label that belongs to this line, in proportion to its base. */
+function sliceLabel(column: Column, item: SideItem, text: string): string {
+  const { indexes, measured } = column.line;
+  const graphemes = splitGraphemes(text);
+  const baseLength = sumLengths(measured.advances, item.start, item.end);
+  const getGraphemeIndex = (index: number) => {
+    const length = sumLengths(measured.advances, item.start, Math.min(index, item.end));
+    return Math.round((graphemes.length * length) / baseLength);
+  };
+  return graphemes.slice(getGraphemeIndex(indexes.start), getGraphemeIndex(indexes.end)).join('');
+}
+
+function drawLabel(column: Column, item: SideItem, area: Rect, fullText: string): Rect {
+  const { indexes, measured } = column.line;
+  const text = sliceLabel(column, item, fullText);
+  if (text === '') {
+    return area;
+  }
+  const hasStart = item.start >= indexes.start;
+  // At the start of a paragraph there is no previous character, so startOverhang is 0.
+  const top = area.y - (hasStart ? item.startOverhang : 0);
+  const bottom = area.y + area.height + (item.end <= indexes.end ? item.endOverhang : 0);
+  const isSpread =
+    item.annotation.kind === 'ruby' && !measured.hasFlag(item.start, Flag.proportional);
+  const span = column.builder.addLabel(
+    text,
+    { x: area.x + area.width / 2, top, length: bottom - top, isSpread },
+    {
+      role: 'ruby',
+      face: { ...measured.getFace(item.start), isBold: false },
+      fontSize: area.width,
+    },
+  );
+  return { ...area, y: span.top, height: span.length };
+}
+
+function drawEmphasisMark(column: Column, cell: PositionedCell, area: Rect, mark: EmphasisMark) {
+  const { measured } = column.line;
+  const { glyph, scale } = EMPHASIS_GLYPHS[mark];
+  if (/[\s、。，．「」『』（）]/.test(measured.text[cell.index])) {
+    return;
+  }
+  const pitch = measured.getPitch(cell.width);
+  const glyphLength = Math.min(pitch, area.height);
+  const centre = { x: area.x + area.width / 2, y: cell.glyphTop + glyphLength / 2 };
+  column.builder.addGlyph(glyph, centre, pitch + cell.expansion, {
+    role: 'ruby',
+    face: { typeface: measured.metrics.typeface, isBold: false },
+    fontSize: floorToPixel(area.width * scale, measured.metrics.pixelRatio),
+  });
+}
+
+function drawSideLine(column: Column, area: Rect, lineStyle: SideLineStyle): void {
+  const { metrics } = column.line.measured;
+  const inset = Math.min(metrics.fontSize * SIDE_LINE_INSET, area.height / 2);
+  const isWide = lineStyle === 'double' || lineStyle === 'wavy';
+  const width = isWide ? area.width * 0.8 : getRuleThickness(metrics);
+  column.rules.push({
+    lineStyle,
+    x: area.x + (area.width - width) / 2,
+    y: area.y + inset,
+    width,
+    height: area.height - 2 * inset,
+  });
+}
+
+export function drawSideItems(column: Column): void {
+  const { indexes, measured } = column.line;
+  for (const item of measured.sideItems) {
+    if (item.end <= indexes.start || item.start >= indexes.end) {
+      continue;
+    }
+    const { annotation } = item;
+    const cells = column.cells.filter(({ index }) => index >= item.start && index < item.end);
+    let area = getItemArea(column, item, cells);
+    if (annotation.kind === 'sideLine') {
+      drawSideLine(column, area, annotation.lineStyle);
+    } else if (annotation.kind === 'emphasisMark') {
+      drawEmphasisMark(column, cells[0], area, annotation.mark);
+    } else {
+      area = drawLabel(column, item, area, annotation.text);
+    }
+    if (annotation.side === 'right') {
+      column.laneRects.push(area);
+    }
+  }
+}

@@ -1,0 +1,26 @@
+import type { Annotation, Paragraph } from '../../document/types';
+import type { TextMetrics } from '../types';
+import { applyStyles, isDiagram } from './applyStyles';
+import { measureCells } from './measureCells';
+import { MeasuredParagraph, type SideAnnotation } from './MeasuredParagraph';
+import { measureInlineObjects } from './measureInlineObjects';
+import { measurePunctuation } from './measurePunctuation';
+import { measureSideAnnotations } from './measureSideAnnotations';
+
+function isSideAnnotation(annotation: Annotation): annotation is SideAnnotation {
+  return 'side' in annotation && annotation.kind !== 'smallText';
+}
+
+/** Computes the length and width of every character, before the text is broken into lines. */
+export function measureParagraph(paragraph: Paragraph, metrics: TextMetrics): MeasuredParagraph {
+  const measured = new MeasuredParagraph(paragraph, metrics);
+  const inlineAnnotations = paragraph.annotations.filter(item => !isSideAnnotation(item));
+  applyStyles(measured, inlineAnnotations);
+  measureCells(measured, inlineAnnotations);
+  if (!isDiagram(paragraph.text)) {
+    measurePunctuation(measured);
+  }
+  measureInlineObjects(measured, inlineAnnotations);
+  measureSideAnnotations(measured, paragraph.annotations.filter(isSideAnnotation));
+  return measured;
+}

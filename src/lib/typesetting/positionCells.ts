@@ -1,0 +1,130 @@
+import type { Line } from './breakLines';
+import { LENGTH_TOLERANCE } from './lengths';
+import {
+  getCompressibleBlanks,
+  getCompressibleLength,
+  getEndAllowance,
+  getNaturalLength,
+  getStartTrim,
+} from './lineFitting';
+import { isDiagram } from './measure/applyStyles';
+import { Flag } from './measure/MeasuredParagraph';
+import { getForcedRowBreak } from './measure/measureInlineObjects';
+import type { Cell, Point } from './types';
+
+/** In em. A line that would need more between its characters stays short. */
+const MAX_EXPANSION = 0.3;
+
+export interface PositionedCell extends Cell {
+  /** Into the paragraph. */
+  index: number;
+  glyphTop: number;
+  /** The space that justification added at the bottom of the cell. */
+  expansion: number;
+}
+
+function getCompressionRatio(line: Line, excess: number): number {
+  const { measured, indexes } = line;
+  const remainingExcess = excess > 0 ? excess - getEndAllowance(measured, indexes) : 0;
+  return remainingExcess > LENGTH_TOLERANCE
+    ? Math.min(1, remainingExcess / getCompressibleLength(measured, indexes))
+    : 0;
+}
+
+/**
+ * Returns the space to add after each cell. It is spread in whole device pixels, the larger steps
+ * first, so that a justified column is still only two runs of constant pitch.
+ */
+function distributeSlack(line: Line, cellStarts: number[], slack: number): number[] {
+  const { measured } = line;
+  const { fontSize, pixelRatio } = measured.metrics;
+  const expansions = cellStarts.map(() => 0);
+  const gapPositions = [...cellStarts.keys()].filter(
+    position =>
+      position + 1 < cellStarts.length &&
+      !measured.hasFlag(cellStarts[position + 1], Flag.noSpaceBefore),
+  );
+  const isTooLoose = slack > gapPositions.length * fontSize * MAX_EXPANSION;
+  if (slack > 0 && line.isJustified && !isTooLoose && !isDiagram(measured.text)) {
+    const pixelCount = Math.floor(slack * pixelRatio + LENGTH_TOLERANCE);
+    gapPositions.forEach((position, gapIndex) => {
+      expansions[position] = Math.ceil((pixelCount - gapIndex) / gapPositions.length) / pixelRatio;
+    });
+  }
+  return expansions;
+}
+
+/** Moves the cells of each inline note into two rows, within the length that they share. */
+function arrangeInlineNotes(line: Line, cells: PositionedCell[], centreX: number): void {
+  const { measured } = line;
+  for (const note of measured.paragraph.annotations) {
+    if (note.kind !== 'inlineNote' || note.end <= line.start || note.start >= line.end) {
+      continue;
+    }
+    const noteCells = cells.filter(({ start }) => start >= note.start && start < note.end);
+    const rowBreak = getForcedRowBreak(measured, note);
+    const firstRowCount =
+      rowBreak === null
+        ? Math.ceil(noteCells.length / 2)
+        : noteCells.filter(({ index }) => index < rowBreak).length;
+    const top = noteCells[0]?.y;
+    const length = noteCells.reduce((total, cell) => total + cell.height - cell.expansion, 0);
+    const rowPitch = length / Math.max(firstRowCount, noteCells.length - firstRowCount);
+    noteCells.forEach((cell, position) => {
+      const isFirstRow = position < firstRowCount;
+      cell.x = isFirstRow ? centreX : centreX - cell.width;
+      cell.y = top + (isFirstRow ? position : position - firstRowCount) * rowPitch;
+      cell.glyphTop = cell.y;
+      cell.height = rowPitch;
+      cell.expansion = 0;
+    });
+  }
+}
+
+function getCellLeft(line: Line, index: number, centreX: number): number {
+  const { measured } = line;
+  const size = measured.sizes[index];
+  const halfColumnWidth = measured.metrics.fontSize / 2;
+  if (measured.hasFlag(index, Flag.alignRight)) {
+    return centreX + halfColumnWidth - size;
+  }
+  return centreX - (measured.hasFlag(index, Flag.alignLeft) ? halfColumnWidth : size / 2);
+}
+
+/** Justifies a line and gives each cell its area. origin is the top of the column's centre line. */
+export function positionCells(line: Line, origin: Point): PositionedCell[] {
+  const { measured, indexes } = line;
+  const { advances, insets, paragraph } = measured;
+  const cellStarts = measured.listCellStarts(indexes);
+  const naturalLength = getNaturalLength(measured, indexes);
+  const slack = line.bottom - line.top - naturalLength;
+  const compressionRatio = getCompressionRatio(line, -slack);
+  const expansions = distributeSlack(line, cellStarts, slack);
+  // One cell that is longer than the indented line, such as a figure, takes the indent's room.
+  const maxTop = cellStarts.length === 1 ? measured.metrics.lineLength - naturalLength : Infinity;
+  let y = origin.y + Math.max(0, Math.min(line.top, maxTop));
+
+  const cells = cellStarts.map((index, position): PositionedCell => {
+    if (index === line.bottomAlignedIndex && !line.isJustified) {
+      y += Math.max(0, slack);
+    }
+    const [blankBefore, blankAfter] = getCompressibleBlanks(measured, index, indexes);
+    const trim = position === 0 ? getStartTrim(measured, index) : blankBefore * compressionRatio;
+    const expansion = expansions[position];
+    const cell = {
+      index,
+      start: paragraph.start + index,
+      end: paragraph.start + measured.getCellEnd(index),
+      x: getCellLeft(line, index, origin.x),
+      y: y - Math.min(0, trim),
+      width: measured.sizes[index],
+      height: advances[index] - Math.max(0, trim) - blankAfter * compressionRatio + expansion,
+      glyphTop: y - trim + insets[index],
+      expansion,
+    };
+    y = cell.y + cell.height;
+    return cell;
+  });
+  arrangeInlineNotes(line, cells, origin.x);
+  return cells;
+}

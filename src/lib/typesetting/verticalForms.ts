@@ -1,0 +1,43 @@
+import { SMALL_KANA } from './characterClasses';
+import type { RunOrientation } from './types';
+
+export interface VerticalForm {
+  glyph: string;
+  orientation: RunOrientation;
+  /** How far the glyph moves up and right, in em. */
+  shift: number;
+}
+
+const SMALL_KANA_SHIFT = 0.1;
+
+/** Moves a full stop from the bottom left of its cell to the top right. */
+const FULL_STOP_SHIFT = 0.62;
+
+const HORIZONTAL_FORMS = '、。，「」『』（）〔〕［］｛｝〈〉《》【】〖〗…‥';
+const PRESENTATION_FORMS = '︑︒︐﹁﹂﹃﹄︵︶︹︺﹇﹈︷︸︿﹀︽︾︻︼︗︘︙︰';
+
+const ROTATED_PATTERN = /[‐–—―－＝＿￣＜＞：；｜∥゠〘〙｟｠〝〟←-↓⇒⇔≠≡≒≦≧≪≫─-╋()[\]{}<>=~_|:;-]/;
+
+/** The vertical glyphs of these start their stroke on the left, which a rotation alone reverses. */
+const MIRRORED_CHARACTERS = 'ー〜～';
+
+const DOUBLE_QUOTE_FORMS: Partial<Record<string, string>> = { '“': '〝', '”': '〟' };
+
+/** Text offers no vertical glyph substitution, so this picks a code point or a transform. */
+export function getVerticalForm(character: string): VerticalForm {
+  const presentationIndex = HORIZONTAL_FORMS.indexOf(character);
+  if (presentationIndex >= 0) {
+    return { glyph: PRESENTATION_FORMS[presentationIndex], orientation: 'stacked', shift: 0 };
+  }
+  const glyph = DOUBLE_QUOTE_FORMS[character] ?? character;
+  if (MIRRORED_CHARACTERS.includes(glyph)) {
+    return { glyph, orientation: 'mirrored', shift: 0 };
+  }
+  if (ROTATED_PATTERN.test(glyph)) {
+    return { glyph, orientation: 'rotated', shift: 0 };
+  }
+  if (SMALL_KANA.includes(glyph[0])) {
+    return { glyph, orientation: 'stacked', shift: SMALL_KANA_SHIFT };
+  }
+  return { glyph, orientation: 'stacked', shift: glyph === '．' ? FULL_STOP_SHIFT : 0 };
+}
