@@ -2,7 +2,7 @@ export type SqlValue = string | number | null;
 
 export type SqlStatement = [sql: string, parameters?: SqlValue[]];
 
-/** SQL must run on Android's system SQLite, which binds SELECT parameters as strings and may lack UPSERT, JSON and window functions. */
+/** SQL must run on Android's system SQLite, which may lack UPSERT, JSON and window functions. */
 export interface Database {
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /** Commits every statement or none. Rejects with StorageFullError on a full disk. */
