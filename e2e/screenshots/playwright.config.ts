@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: 'capture.ts',
+  outputDir: '../../screenshots/failures',
+  timeout: 300_000,
+  workers: 1,
+});

@@ -1,0 +1,9 @@
+import './global.css';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/native/createNativeServices';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
