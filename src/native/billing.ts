@@ -103,7 +103,7 @@ export function createBilling(): Billing {
     },
     subscribe(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
     async openSubscriptionManagement() {
       await connectStore();

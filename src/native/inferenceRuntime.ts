@@ -1,11 +1,22 @@
 import type { Tensor as OnnxTensor } from 'onnxruntime-react-native';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import type { InferenceRuntime, Tensor } from '../services/InferenceRuntime';
 import { installAndroidAsset } from './androidAssets';
 
 const MODEL_NAME = 'context-model.onnx';
+
+/**
+ * The library installs its native binding on import and throws if that fails. Metro treats an
+ * error in a module's initialization as fatal, so the binding is installed before the import.
+ */
+function loadOnnxLibrary(): typeof import('onnxruntime-react-native') {
+  if (!('OrtApi' in globalThis) && !NativeModules.Onnxruntime?.install()) {
+    throw new Error('The ONNX Runtime binding cannot be installed on this device.');
+  }
+  return require('onnxruntime-react-native');
+}
 
 async function getModelPath(): Promise<string> {
   return Platform.OS === 'ios'
@@ -23,8 +34,7 @@ function convertOutput(name: string, { data, dims, type }: OnnxTensor): Tensor {
 export function createInferenceRuntime(): InferenceRuntime {
   return {
     async loadModel() {
-      // The library installs its native binding on import, which must not happen at launch.
-      const onnx: typeof import('onnxruntime-react-native') = require('onnxruntime-react-native');
+      const onnx = loadOnnxLibrary();
       const session = await onnx.InferenceSession.create(await getModelPath());
       return {
         async runModel(inputs) {

@@ -8,6 +8,6 @@ export function createKeyValueStore(): KeyValueStore {
   return {
     getString: key => storage.getString(key),
     setString: (key, value) => storage.set(key, value),
-    removeKey: key => void storage.remove(key),
+    removeKey: key => storage.remove(key),
   };
 }
