@@ -22,8 +22,7 @@ interface VerticalTextProps {
   columnSpacing?: number;
 }
 
-/** Plain text in columns from right to left, ending in an ellipsis if it does not fit. */
-export const VerticalText = memo(function VerticalText({
+function VerticalTextView({
   color,
   fontFamily = fontFamilies.mincho,
   columnSpacing = DEFAULT_COLUMN_SPACING,
@@ -47,4 +46,7 @@ export const VerticalText = memo(function VerticalText({
       </DrawingLayer>
     </View>
   );
-});
+}
+
+/** Plain text in columns from right to left, ending in an ellipsis if it does not fit. */
+export const VerticalText = memo(VerticalTextView);

@@ -122,13 +122,18 @@ function getMaximum(values: number[], { start, end }: TextRange, minimum: number
   return Math.max(minimum, ...values.slice(start, end));
 }
 
+export function getBoxEnds({ paragraph }: MeasuredParagraph, { start, end }: TextRange) {
+  const position = paragraph.style?.boxPosition;
+  return {
+    opensBox: start === 0 && (position === 'first' || position === 'only'),
+    closesBox: end === paragraph.text.length && (position === 'last' || position === 'only'),
+  };
+}
+
 /** A line is one pitch wide unless its ink needs more. */
 function measureWidth(measured: MeasuredParagraph, indexes: TextRange) {
-  const { fontSize, linePitch, outerLaneWidth, blockWidth } = measured.metrics;
-  const boxPosition = measured.paragraph.style?.boxPosition;
-  const opensBox = indexes.start === 0 && (boxPosition === 'first' || boxPosition === 'only');
-  const closesBox =
-    indexes.end === measured.text.length && (boxPosition === 'last' || boxPosition === 'only');
+  const { fontSize, linePitch, outerLaneWidth } = measured.metrics;
+  const { opensBox, closesBox } = getBoxEnds(measured, indexes);
   const padding = fontSize * BLOCK_BOX_PADDING;
   const halfSize = getMaximum(measured.sizes, indexes, fontSize) / 2;
   const rightExtent =
@@ -147,7 +152,7 @@ function measureWidth(measured: MeasuredParagraph, indexes: TextRange) {
   );
   return {
     width: leftExtent + rightWidth,
-    leadingGap: rightWidth - Math.min(firstLineRightWidth, blockWidth),
+    leadingGap: rightWidth - firstLineRightWidth,
     leftExtent,
     rightExtent,
   };
@@ -160,13 +165,18 @@ function getRole({ annotations }: Paragraph): Line['role'] {
   return annotations.some(({ kind }) => kind === 'caption') ? 'caption' : 'text';
 }
 
+/** The last line of a paragraph is followed by a line feed. */
+export function getNextLineStart({ end, indexes, measured }: Line): number {
+  return indexes.end === measured.text.length ? end + 1 : end;
+}
+
 /** Breaks one paragraph, independently of all others. An empty paragraph has one line. */
 export function breakLines(paragraph: Paragraph, metrics: TextMetrics): Line[] {
   const measured = measureParagraph(paragraph, metrics);
   clampLeadingSpaces(measured);
   const frame = getFrame(measured);
   const role = getRole(paragraph);
-  const isBlank = paragraph.text.trim() === '';
+  const isBlank = paragraph.text.trim() === '' && !paragraph.style?.boxPosition;
   const lines: Line[] = [];
   let start = 0;
   do {

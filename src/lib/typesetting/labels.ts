@@ -3,7 +3,7 @@ import { COMBINING_MARKS, LATIN_CHARACTERS } from './characterClasses';
 import { measureTextWidth } from './fonts';
 import type { FontFace } from './types';
 
-const LATIN_LABEL_PATTERN = new RegExp(`^[${LATIN_CHARACTERS}“”—–]+$`);
+const LATIN_LABEL_PATTERN = new RegExp(`^(?!…)[${LATIN_CHARACTERS}“”—–…]+$`);
 const MULTI_UNIT_PATTERN = new RegExp(`[\\ud800-\\udbff${COMBINING_MARKS}]`);
 const GRAPHEME_PATTERN = new RegExp(`(?:[\\ud800-\\udbff].|.)[${COMBINING_MARKS}]*`, 'g');
 

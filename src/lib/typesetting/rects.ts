@@ -1,3 +1,4 @@
+import type { TextRange } from '../document/types';
 import type { Point, Rect } from './types';
 
 /** rects must not be empty. */
@@ -18,4 +19,8 @@ export function getDistanceToRect(point: Point, rect: Rect): Point {
     x: Math.max(0, rect.x - point.x, point.x - rect.x - rect.width),
     y: Math.max(0, rect.y - point.y, point.y - rect.y - rect.height),
   };
+}
+
+export function selectCells<Item extends TextRange>(cells: Item[], range: TextRange): Item[] {
+  return cells.filter(({ start, end }) => end > range.start && start < range.end);
 }

@@ -72,10 +72,8 @@ export interface Rule extends Rect {
 export interface Cell extends TextRange, Rect {}
 
 export interface PageLine extends TextRange {
-  /** The centre line of the column. */
-  x: number;
-  /** The free width between this column's characters and the ink of the column to its right. */
-  laneWidth: number;
+  /** The right limit of the lane, the gap beside the column in which its ruby is set. */
+  laneRight: number;
   cells: Cell[];
   /** The areas of the ruby, marks and side lines to the right of the column. */
   laneRects: Rect[];
@@ -91,6 +89,7 @@ export interface Page extends TextRange {
   geometry: PageGeometry;
   /** The whole paragraphs that have a line on this page. */
   paragraphs: Paragraph[];
+  /** From right to left. A blank line that takes no room has no cells. */
   lines: PageLine[];
   runs: TextRun[];
   rules: Rule[];

@@ -1,4 +1,3 @@
-import type { TextRange } from '../../document/types';
 import type { Line } from '../breakLines';
 import { roundToPixel } from '../lengths';
 import { positionCells, type PositionedCell } from '../positionCells';
@@ -26,11 +25,6 @@ export class Column {
     this.top = origin.y;
     this.cells = positionCells(line, origin);
     this.builder = new RunBuilder(line.measured.metrics.pixelRatio);
-  }
-
-  /** range is in offsets of the work. */
-  getCells(range: TextRange): PositionedCell[] {
-    return this.cells.filter(({ start, end }) => end > range.start && start < range.end);
   }
 }
 

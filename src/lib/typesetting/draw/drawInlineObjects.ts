@@ -1,6 +1,6 @@
 import type { Annotation, AnnotationOf } from '../../document/types';
 import { BOX_PADDING, getFigureSize, groupKunten } from '../measure/measureInlineObjects';
-import { getBoundingRect } from '../rects';
+import { getBoundingRect, selectCells } from '../rects';
 import { createBoxRules, getRuleThickness, type BoxEdge, type Column } from './Column';
 
 function drawKunten(column: Column, annotations: Annotation[]): void {
@@ -26,7 +26,7 @@ function drawKunten(column: Column, annotations: Annotation[]): void {
 
 function drawBox(column: Column, box: Annotation): void {
   const { line } = column;
-  const cells = column.getCells(box);
+  const cells = selectCells(column.cells, box);
   if (cells.length === 0) {
     return;
   }
@@ -50,7 +50,7 @@ function drawBox(column: Column, box: Annotation): void {
 }
 
 function addFigure(column: Column, annotation: AnnotationOf<'figure'>): void {
-  const [cell] = column.getCells(annotation);
+  const [cell] = selectCells(column.cells, annotation);
   if (cell) {
     const { width, height } = getFigureSize(annotation, column.line.measured.metrics);
     const rect = { x: column.x - width / 2, y: cell.glyphTop, width, height };
@@ -62,7 +62,7 @@ function addFigure(column: Column, annotation: AnnotationOf<'figure'>): void {
 function addNote(column: Column, annotation: AnnotationOf<'editorialNote' | 'gaijiDescription'>) {
   const { line } = column;
   const offset = Math.max(line.measured.paragraph.start, annotation.end - 1);
-  const [cell] = column.getCells({ start: offset, end: offset + 1 });
+  const [cell] = selectCells(column.cells, { start: offset, end: offset + 1 });
   if (cell) {
     column.tapTargets.push({ annotation, rect: getBoundingRect([cell]) });
   } else if (line.start === line.end) {

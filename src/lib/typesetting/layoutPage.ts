@@ -1,0 +1,82 @@
+import type { TextRange } from '../document/types';
+import type { Line } from './breakLines';
+import type { Column } from './draw/Column';
+import { drawBlockBoxes } from './draw/drawBlockBoxes';
+import { drawColumn } from './draw/drawColumn';
+import { LENGTH_TOLERANCE, sumLengths } from './lengths';
+import type { Page, PageGeometry, PageLine } from './types';
+
+interface PageInput {
+  range: TextRange;
+  lines: Line[];
+  geometry: PageGeometry;
+  /** Whether the text continues on the next page although this one may not be full. */
+  isRemainder: boolean;
+}
+
+function getUsedWidth(lines: Line[]): number {
+  return sumLengths(lines.map(line => line.width)) - (lines[0]?.leadingGap ?? 0);
+}
+
+/** Returns the lines that take room: the text, and as many blank lines before it as fit. */
+function selectVisibleLines(lines: Line[], { blockWidth }: PageGeometry): Line[] {
+  const visibleLines = lines.slice(0, lines.map(line => line.isBlank).lastIndexOf(false) + 1);
+  while (visibleLines[0]?.isBlank && getUsedWidth(visibleLines) > blockWidth + LENGTH_TOLERANCE) {
+    visibleLines.shift();
+  }
+  return visibleLines;
+}
+
+function isFigureLine({ measured, indexes }: Line): boolean {
+  return measured.text.slice(indexes.start, indexes.end).trim() === '\ufffc';
+}
+
+/** Returns the blank width at the right of the page. */
+function getStartMargin(visibleLines: Line[], { geometry, isRemainder }: PageInput): number {
+  const freeWidth = geometry.blockWidth - getUsedWidth(visibleLines);
+  const textLines = visibleLines.filter(line => !line.isBlank);
+  const isCentred =
+    textLines.some(line => line.measured.paragraph.style?.isPageCentred) ||
+    (textLines.some(isFigureLine) &&
+      textLines.every(line => isFigureLine(line) || line.role === 'caption'));
+  if (isCentred) {
+    const textWidth = getUsedWidth(visibleLines.slice(visibleLines.indexOf(textLines[0])));
+    return freeWidth - (geometry.blockWidth - textWidth) / 2;
+  }
+  return isRemainder ? freeWidth : Math.min(0, freeWidth);
+}
+
+function drawColumns(input: PageInput): Column[] {
+  const { geometry } = input;
+  const visibleLines = selectVisibleLines(input.lines, geometry);
+  let left = geometry.blockRight - getStartMargin(visibleLines, input);
+  return visibleLines.map((line, index) => {
+    left -= line.width - (index === 0 ? line.leadingGap : 0);
+    return drawColumn(line, { x: left + line.leftExtent, y: geometry.blockTop });
+  });
+}
+
+function createPageLine(line: Line, columns: Column[]): PageLine {
+  const { start, end } = line;
+  const index = columns.findIndex(column => column.line === line);
+  if (index < 0) {
+    return { start, end, laneRight: 0, cells: [], laneRects: [] };
+  }
+  const { x, cells, laneRects } = columns[index];
+  const laneRight = x - line.leftExtent + line.width - (index === 0 ? line.leadingGap : 0);
+  return { start, end, laneRight, cells, laneRects };
+}
+
+export function layoutPage(input: PageInput): Page {
+  const { range, lines, geometry } = input;
+  const columns = drawColumns(input);
+  return {
+    ...range,
+    geometry,
+    paragraphs: [...new Set(lines.map(line => line.measured.paragraph))],
+    lines: lines.map(line => createPageLine(line, columns)),
+    runs: columns.flatMap(column => column.builder.runs),
+    rules: [...columns.flatMap(column => column.rules), ...drawBlockBoxes(columns)],
+    tapTargets: columns.flatMap(column => column.tapTargets),
+  };
+}
