@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useCatalogue() {
+  return useServices().catalogueSource.getCatalogue();
+}
