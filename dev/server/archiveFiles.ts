@@ -1,9 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { zipSync } from 'fflate';
-import { createSampleZip, hasSampleText } from '../fixtures/sampleFiles';
+import { createSampleOcr, createSampleZip, hasSampleText } from '../fixtures/sampleFiles';
 
 const ZIP_URL_PATTERN = /^https:\/\/www\.aozora\.gr\.jp\/cards\/(\d+)\/files\/((\d+)\w*)\.zip$/;
+const OCR_URL_PATTERN = /^https:\/\/lab\.ndl\.go\.jp\/dl\/api\/book\/fulltext-json\/(\d+)$/;
 
 /** Returns the path of the entry for this revision of the work, else for another revision. */
 function findRevision(directory: string, workId: string, stem: string): string | null {
@@ -16,6 +17,10 @@ function findRevision(directory: string, workId: string, stem: string): string |
 
 /** Returns what url would serve, from the samples or textDirectory, or null if neither has it. */
 export function readLocalFile(url: string, textDirectory?: string): Uint8Array | null {
+  const libraryWorkId = `ndl-${OCR_URL_PATTERN.exec(url)?.[1]}`;
+  if (hasSampleText(libraryWorkId)) {
+    return Buffer.from(createSampleOcr(libraryWorkId));
+  }
   const match = ZIP_URL_PATTERN.exec(url);
   if (!match) {
     return null;

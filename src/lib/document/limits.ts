@@ -8,6 +8,8 @@ export const WORK_LIMITS = {
   zipEntryCount: 4_000,
   annotationLength: 4_000,
   nestingDepth: 32,
+  ocrFrameCount: 10_000,
+  ocrBoxCountPerFrame: 3_000,
 };
 
 type LimitName = keyof typeof WORK_LIMITS;

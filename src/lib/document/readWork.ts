@@ -1,3 +1,4 @@
+import { findFloorIndex } from '../findFloorIndex';
 import { getParagraphEnd, joinParagraphs } from './documentText';
 import type { Paragraph, StoredWork, TextRange, WorkIndex } from './types';
 
@@ -7,17 +8,10 @@ export function clampOffset(index: WorkIndex, offset: number): number {
 
 /** An offset outside the text gives the first or last chunk. */
 export function findChunkIndex({ chunkOffsets }: WorkIndex, offset: number): number {
-  let low = 0;
-  let high = chunkOffsets.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (chunkOffsets[middle] <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return Math.max(
+    0,
+    findFloorIndex(chunkOffsets, offset, start => start),
+  );
 }
 
 /** Visits the paragraph that holds fromOffset and each later one, until visit returns false. */

@@ -5,9 +5,11 @@ import { countCharacters, getBodyParagraphs } from '../document/documentText';
 import type { WorkFiles } from '../document/storedFormat';
 import { storeWork } from '../document/storeWork';
 import type { WorkDocument } from '../document/types';
+import { createOcrParseTask } from '../nationalLibrary/parseOcr';
 
 /** A work as its source serves it. */
-export type WorkFile = { format: 'archiveZip'; bytes: Uint8Array };
+export type WorkFile =
+  { format: 'archiveZip'; bytes: Uint8Array } | { format: 'libraryOcr'; json: string };
 
 interface ImportWorkOptions extends TaskOptions {
   files: WorkFiles;
@@ -28,6 +30,9 @@ const PARSED_FRACTION = 0.85;
 function* convertFile(
   file: WorkFile,
 ): Task<{ document: WorkDocument; figures?: Map<string, Uint8Array> }> {
+  if (file.format === 'libraryOcr') {
+    return { document: yield* scaleTask(createOcrParseTask(file.json), 0, PARSED_FRACTION) };
+  }
   const { text, figures } = yield* scaleTask(createDecodeTask(file.bytes), 0, DECODED_FRACTION);
   const document = yield* scaleTask(createParseTask(text), DECODED_FRACTION, PARSED_FRACTION);
   return { document, figures };
