@@ -19,7 +19,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    command: `npm run dev -- --offline --port ${PORT}`,
     // Answers once the bundle is built.
     url: `http://localhost:${PORT}/app.js`,
     reuseExistingServer: true,

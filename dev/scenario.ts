@@ -9,6 +9,11 @@ export const SCENARIO_OPTIONS = {
   store: ['available', 'noTrial', 'error'],
   wikipedia: ['live', 'article', 'disambiguation', 'noArticle', 'error'],
   ai: ['supported', 'unsupported'],
+  voices: ['standard', 'premium', 'none'],
+  voiceDownload: ['installer', 'manual'],
+  microphone: ['granted', 'denied'],
+  recognition: ['available', 'unavailable', 'languageMissing'],
+  user: ['new', 'returning'],
   locale: ['browser', 'en', 'ja'],
   text: ['normal', 'large'],
 } as const;

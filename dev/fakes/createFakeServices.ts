@@ -4,6 +4,7 @@ import type { Scenario } from '../scenario';
 import { createFakeBilling } from './fakeBilling';
 import type { FakeClock } from './fakeClock';
 import { guardWrites, type StorageServices } from './guardWrites';
+import { createListeningFakes } from './listening';
 
 const GIBIBYTE = 1024 ** 3;
 
@@ -28,6 +29,7 @@ export function createFakeServices({
         throw new StorageFullError('The scenario sets storage to "full"');
       }
     }),
+    ...createListeningFakes(scenario, clock),
     clock,
     billing: createFakeBilling(scenario, clock, storage.keyValueStore),
     deviceCapabilities: {

@@ -1,11 +1,11 @@
 import { FREE_ENTITLEMENT } from '../../src/lib/plan/planRules';
 import type { Entitlement, ProductId } from '../../src/lib/plan/types';
+import { DAY_MS } from '../../src/lib/time/localDate';
 import type { Billing, Product } from '../../src/services/Billing';
 import type { Clock } from '../../src/services/Clock';
 import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import type { Scenario } from '../scenario';
 
-const DAY_MS = 86_400_000;
 const TRIAL_DAY_COUNT = 3;
 const PERIOD_DAY_COUNTS = { monthly: 30, yearly: 365 };
 const STORAGE_KEY = 'fakeStore.entitlement';

@@ -1,12 +1,19 @@
 import { toPng } from 'html-to-image';
 import { createBundledCatalogueSource } from '../../src/api/bundledCatalogue';
+import { createWorkSource } from '../../src/api/workSource';
 import type { Services } from '../../src/services/Services';
 import type { SharedFile } from '../../src/services/ShareService';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { FakeClock } from '../fakes/fakeClock';
+import { createOnnxWebRuntime } from '../fakes/onnxWebRuntime';
+import { sampleAuthors, sampleWorks } from '../fixtures/sampleCatalogue';
 import type { Scenario } from '../scenario';
-import { createBrowserStorage } from './browserStorage';
+import { createBrowserStorage, fetchBytes } from './browserStorage';
+import { createPreviewHttpClient } from './previewHttpClient';
 import { PreviewWebView } from './PreviewWebView';
+
+/** Loaded by a script tag. */
+declare const ort: typeof import('onnxruntime-web');
 
 async function downloadFile({ uri }: SharedFile): Promise<void> {
   const link = document.createElement('a');
@@ -17,10 +24,19 @@ async function downloadFile({ uri }: SharedFile): Promise<void> {
 
 export async function createPreviewServices(scenario: Scenario, clock: FakeClock) {
   const storage = await createBrowserStorage();
-  const catalogueSource = createBundledCatalogueSource();
+  const catalogueSource = createBundledCatalogueSource({
+    works: sampleWorks,
+    authors: sampleAuthors,
+    featuredWorkIds: sampleWorks.map(({ id }) => id),
+  });
+  const httpClient = createPreviewHttpClient(scenario);
   return {
     ...createFakeServices({ scenario, clock, storage, defaultLocale: navigator.language }),
     catalogueSource,
+    inferenceRuntime: createOnnxWebRuntime({
+      ort,
+      readModelBytes: () => fetchBytes('/generated/context-model.onnx'),
+    }),
     shareService: { shareFile: downloadFile },
     splashScreen: { hideSplash: async () => document.getElementById('splash')?.remove() },
     viewCapture: {
@@ -32,6 +48,10 @@ export async function createPreviewServices(scenario: Scenario, clock: FakeClock
         return () => delete document.body.dataset.wakeLock;
       },
     },
+    workSource: createWorkSource({
+      httpClient,
+      getWork: workId => catalogueSource.getCatalogue().getWork(workId),
+    }),
     WebView: PreviewWebView,
   } satisfies Services;
 }

@@ -2,10 +2,13 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createFakeClock } from '../fakes/fakeClock';
+import { loadReturningReader } from '../returningReader';
 import { createScenario, parseScenarioSettings } from '../scenario';
 import { createPreviewServices } from './createPreviewServices';
 import { Panel } from './panel/Panel';
 import type { Preview } from './Preview';
+
+const SEEDED_KEY = 'preview.isSeeded';
 
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.parent.location.search);
@@ -15,6 +18,11 @@ async function startPreview(): Promise<void> {
   const services = await createPreviewServices(scenario, clock);
   const preview: Preview = { scenario, clock, services };
   window.preview = preview;
+
+  if (scenario.settings.user === 'returning' && !localStorage.getItem(SEEDED_KEY)) {
+    await loadReturningReader(services);
+    localStorage.setItem(SEEDED_KEY, 'true');
+  }
 
   document.body.dataset.text = scenario.settings.text;
   createRoot(document.getElementById('root')!).render(<App services={services} />);

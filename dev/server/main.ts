@@ -1,7 +1,9 @@
-// Usage: npm run dev -- [--port 8081] [--release]
+// Usage: npm run dev -- [--port 8081] [--release] [--offline]
 import express from 'express';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
+import { getTextDirectory } from '../../scripts/shared/corpus';
+import { createArchiveRouter } from './archiveRouter';
 import { createBundleMiddleware, getBundlePath } from './previewBundler';
 import { buildStyles } from './previewStyles';
 
@@ -9,6 +11,7 @@ async function startServer(): Promise<void> {
   const { values } = parseArgs({
     options: {
       port: { type: 'string', default: '8081' },
+      offline: { type: 'boolean', default: false },
       release: { type: 'boolean', default: false },
     },
   });
@@ -24,6 +27,11 @@ async function startServer(): Promise<void> {
   app.use('/generated', express.static('assets/generated'));
   app.use('/vendor/sql.js', express.static('node_modules/sql.js/dist'));
   app.use('/vendor/onnxruntime', express.static('node_modules/onnxruntime-web/dist'));
+  app.use('/remote/fixtures', createArchiveRouter({ isUpstreamEnabled: false }));
+  app.use(
+    '/remote/all',
+    createArchiveRouter({ textDirectory: getTextDirectory(), isUpstreamEnabled: !values.offline }),
+  );
   app.use(await createBundleMiddleware());
 
   await once(app.listen(Number(values.port), 'localhost'), 'listening');

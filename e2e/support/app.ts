@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { ScenarioSettings } from '../../dev/scenario';
 
 export interface LaunchOptions extends Partial<ScenarioSettings> {
@@ -31,4 +31,13 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 export function selectTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function swipeLeft(page: Page, row: Locator): Promise<void> {
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  await page.mouse.move(x + width * 0.8, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.1, y + height / 2, { steps: 8 });
+  await page.mouse.up();
 }

@@ -7,7 +7,9 @@ import {
 import type { AppServices } from './appServices';
 import { deviceSlice } from './deviceSlice';
 import { discoverSlice, readStoredDiscoverState } from './discoverSlice';
+import { downloadsSlice } from './downloadsSlice';
 import { librarySlice } from './librarySlice';
+import { listeningSlice } from './listeningSlice';
 import { planSlice, readStoredEntitlement } from './planSlice';
 import { preferencesSlice, readStoredPreferences } from './preferencesSlice';
 import { saveFailureSlice } from './saveFailureSlice';
@@ -15,7 +17,9 @@ import { saveFailureSlice } from './saveFailureSlice';
 const rootReducer = combineSlices(
   deviceSlice,
   discoverSlice,
+  downloadsSlice,
   librarySlice,
+  listeningSlice,
   planSlice,
   preferencesSlice,
   saveFailureSlice,

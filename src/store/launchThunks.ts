@@ -1,5 +1,6 @@
 import type { AppThunk } from './createStore';
 import { setIsAiSupported, setIsOnline } from './deviceSlice';
+import { loadDownloads } from './downloadsThunks';
 import { loadReadingStates } from './librarySlice';
 import { refreshEntitlement } from './planSlice';
 
@@ -8,7 +9,7 @@ const MIN_AI_MEMORY_BYTES = 2.5 * 1024 ** 3;
 /** Everything that the first screen waits for. Rejects if the user database cannot be opened. */
 export function loadUserData(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(loadReadingStates());
+    await Promise.all([dispatch(loadReadingStates()), dispatch(loadDownloads())]);
   };
 }
 

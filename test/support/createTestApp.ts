@@ -4,6 +4,7 @@ import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeFileStore } from '../../dev/fakes/fakeFileStore';
 import type { StorageServices } from '../../dev/fakes/guardWrites';
 import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
+import { sampleAuthors, sampleWorks } from '../../dev/fixtures/sampleCatalogue';
 import { createScenario, type ScenarioSettings } from '../../dev/scenario';
 import { createBundledCatalogueSource } from '../../src/api/bundledCatalogue';
 import type { Database } from '../../src/services/Database';
@@ -52,17 +53,20 @@ export async function createTestServices(options: TestAppOptions = {}) {
   const storage = options.storage ?? (await createMemoryStorage());
   const scenario = createScenario(options.settings);
   const clock = createFakeClock(TEST_START_TIME);
+  const fakes = createFakeServices({ scenario, clock, storage, defaultLocale: 'en-US' });
   const services: Services = {
-    ...createFakeServices({ scenario, clock, storage, defaultLocale: 'en-US' }),
-    catalogueSource: createBundledCatalogueSource(),
+    ...fakes,
+    catalogueSource: createBundledCatalogueSource({ works: sampleWorks, authors: sampleAuthors }),
+    inferenceRuntime: { loadModel: rejectMissingService('inferenceRuntime') },
     shareService: { shareFile: rejectMissingService('shareService') },
     splashScreen: { hideSplash: async () => undefined },
     viewCapture: { captureView: rejectMissingService('viewCapture') },
     wakeLock: { acquireLock: () => () => undefined },
+    workSource: { fetchWork: rejectMissingService('workSource') },
     WebView: () => null,
     ...options.services,
   };
-  return { services, storage, scenario, clock };
+  return { services, fakes, storage, scenario, clock };
 }
 
 /** A launched store on in-memory stand-ins, without screens. */

@@ -1,9 +1,11 @@
 import moment from 'moment';
-import { SCENARIO_OPTIONS, type SettingName } from '../../scenario';
+import { createOptions } from '../../../src/components/options';
+import { SCENARIO_OPTIONS, type ScenarioSettings, type SettingName } from '../../scenario';
 import { clearBrowserStorage } from '../browserStorage';
 import type { Preview } from '../Preview';
+import { ListeningPanel } from './ListeningPanel';
 
-const SETTING_LABELS: Record<SettingName, string> = {
+const SETTING_LABELS: Record<Exclude<SettingName, 'user'>, string> = {
   network: 'Network',
   download: 'Download fault',
   archive: 'Works served',
@@ -13,12 +15,16 @@ const SETTING_LABELS: Record<SettingName, string> = {
   store: 'App store',
   wikipedia: 'Wikipedia',
   ai: 'On-device AI',
+  voices: 'Japanese voices',
+  voiceDownload: 'Voice download',
+  microphone: 'Microphone',
+  recognition: 'Recognition',
   locale: 'Device language',
   text: 'System text size',
 };
 
 /** The app reads these once, at launch. */
-const LAUNCH_SETTINGS: SettingName[] = ['ai', 'locale', 'text'];
+const LAUNCH_SETTINGS: SettingName[] = ['ai', 'voiceDownload', 'locale', 'text'];
 
 function setUrlParameter(name: string, value: string) {
   const url = new URL(window.parent.location.href);
@@ -27,6 +33,12 @@ function setUrlParameter(name: string, value: string) {
 }
 
 const relaunch = () => window.parent.location.reload();
+
+async function resetData(user: ScenarioSettings['user']) {
+  await clearBrowserStorage();
+  setUrlParameter('user', user);
+  relaunch();
+}
 
 export function Panel({ preview }: { preview: Preview }) {
   const { scenario, clock } = preview;
@@ -49,9 +61,9 @@ export function Panel({ preview }: { preview: Preview }) {
   return (
     <>
       <h1>Fumikura preview</h1>
-      {(Object.keys(SCENARIO_OPTIONS) as SettingName[]).map(name => (
+      {createOptions(SETTING_LABELS).map(({ value: name, label }) => (
         <label key={name}>
-          {SETTING_LABELS[name]}
+          {label}
           <select
             defaultValue={scenario.settings[name]}
             onChange={event => changeSetting(name, event.target.value)}
@@ -70,8 +82,10 @@ export function Panel({ preview }: { preview: Preview }) {
           onChange={event => changeDate(event.target.value)}
         />
       </label>
+      <ListeningPanel fakes={preview.services} />
       <h2>Data</h2>
-      <button onClick={() => clearBrowserStorage().then(relaunch)}>Erase all data</button>
+      <button onClick={() => resetData('returning')}>Load a returning reader</button>
+      <button onClick={() => resetData('new')}>Erase all data</button>
     </>
   );
 }
