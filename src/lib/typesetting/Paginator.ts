@@ -1,3 +1,4 @@
+import { createSliceTimer } from '../async/createSliceTimer';
 import { clampOffset } from '../document/readWork';
 import type { StoredWork, TextRange, WorkIndex } from '../document/types';
 import { findFloorIndex } from '../findFloorIndex';
@@ -10,7 +11,10 @@ import type { Page, PageGeometry } from './types';
 const CACHED_PAGE_COUNT = 12;
 
 /** Checked after each page, so it is well below the 8 ms that a slice may take. */
-const SLICE_DURATION_MS = 4;
+const COUNT_SLICE_DURATION_MS = 4;
+
+/** The user waits for a jump, so it takes longer slices than the count. */
+const JUMP_SLICE_DURATION_MS = 48;
 
 interface PaginatorInput {
   work: StoredWork;
@@ -36,15 +40,8 @@ function createSections(index: WorkIndex, reader: LineReader): SectionPages[] {
   }));
 }
 
-/** Returns a function that waits for the event loop whenever a slice has been used up. */
-function createSliceTimer(): () => Promise<void> | undefined {
-  let sliceStartTime = Date.now();
-  const startNextSlice = async () => {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
-    sliceStartTime = Date.now();
-  };
-  return () =>
-    Math.abs(Date.now() - sliceStartTime) >= SLICE_DURATION_MS ? startNextSlice() : undefined;
+function hasPageAt({ boundaries }: SectionPages, offset: number): boolean {
+  return boundaries[0] <= offset && offset < boundaries[boundaries.length - 1];
 }
 
 export function getPageNumber(pageStarts: number[], offset: number): number {
@@ -74,11 +71,10 @@ export class Paginator {
   async getPageAt(requestedOffset: number): Promise<Page> {
     const offset = clampOffset(this.index, requestedOffset);
     const section = this.sections[findFloorIndex(this.sections, offset, ({ start }) => start)];
-    const waitIfSliceEnded = createSliceTimer();
-    while (await this.extendTowards(section, offset)) {
-      if (!this.hasPageAt(section, offset)) {
-        await waitIfSliceEnded();
-      }
+    const waitIfSliceEnded = createSliceTimer(JUMP_SLICE_DURATION_MS);
+    while (!hasPageAt(section, offset)) {
+      await waitIfSliceEnded();
+      await this.extendTowards(section, offset);
     }
     const position = findFloorIndex(section.boundaries, offset, boundary => boundary);
     const [start, end] = section.boundaries.slice(position);
@@ -95,10 +91,11 @@ export class Paginator {
 
   /** Returns the start offset of every page, or null if signal aborts. */
   async countPages(signal?: AbortSignal): Promise<number[] | null> {
-    const waitIfSliceEnded = createSliceTimer();
+    const waitIfSliceEnded = createSliceTimer(COUNT_SLICE_DURATION_MS);
     for (const section of this.sections) {
       for (const offset of [section.start, section.end - 1]) {
-        while (!signal?.aborted && (await this.extendTowards(section, offset))) {
+        while (!signal?.aborted && !hasPageAt(section, offset)) {
+          await this.extendTowards(section, offset);
           await waitIfSliceEnded();
         }
       }
@@ -108,15 +105,8 @@ export class Paginator {
       : this.sections.flatMap(({ boundaries }) => boundaries.slice(0, -1));
   }
 
-  private hasPageAt({ boundaries }: SectionPages, offset: number): boolean {
-    return boundaries[0] <= offset && offset < boundaries[boundaries.length - 1];
-  }
-
-  /** Finds one more boundary. Returns false if the page that holds offset is already known. */
-  private async extendTowards(section: SectionPages, offset: number): Promise<boolean> {
-    if (this.hasPageAt(section, offset)) {
-      return false;
-    }
+  /** Finds one more boundary, on the side of offset. */
+  private async extendTowards(section: SectionPages, offset: number): Promise<void> {
     // A concurrent call can add the same boundary during an await, hence each second check.
     const { boundaries } = section;
     if (boundaries.length === 0) {
@@ -132,13 +122,12 @@ export class Paginator {
       if (start < boundaries[0]) {
         boundaries.unshift(start);
       }
-    } else {
+    } else if (offset >= boundaries[boundaries.length - 1]) {
       const end = await cutPageForward(section, boundaries[boundaries.length - 1]);
       if (end > boundaries[boundaries.length - 1]) {
         boundaries.push(end);
       }
     }
-    return true;
   }
 
   private async getPage(section: SectionPages, range: TextRange): Promise<Page> {

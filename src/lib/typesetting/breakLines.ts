@@ -1,20 +1,13 @@
-import type { AnnotationOf, Paragraph, TextRange } from '../document/types';
-import { LENGTH_TOLERANCE, sumLengths } from './lengths';
+import type { Paragraph, TextRange } from '../document/types';
+import { LENGTH_TOLERANCE } from './lengths';
 import { findLineEnd, getNaturalLength } from './lineFitting';
+import { measureLineWidth, type LineWidth } from './lineWidth';
 import type { MeasuredParagraph } from './measure/MeasuredParagraph';
 import { measureParagraph } from './measure/measureParagraph';
+import { clampLeadingSpaces, getFrame, type ParagraphFrame } from './paragraphFrame';
 import type { TextMetrics } from './types';
 
-/** The share of a column that indents may take from a paragraph of several lines. */
-const MAX_INDENT_RATIO = 1 / 3;
-
-/** In em, beside a column that has no annotation. */
-const MIN_COLUMN_GAP = 0.2;
-
-/** In em, between a boxed block's edges and its text. */
-export const BLOCK_BOX_PADDING = 0.5;
-
-export interface Line extends TextRange {
+export interface Line extends TextRange, LineWidth {
   measured: MeasuredParagraph;
   /** start and end as indexes into the paragraph. */
   indexes: TextRange;
@@ -24,72 +17,33 @@ export interface Line extends TextRange {
   isJustified: boolean;
   /** The index from which the text is aligned to the bottom. */
   bottomAlignedIndex: number | null;
-  /** The share of the page's width, from the left edge of the previous line's ink. */
-  width: number;
-  /** The blank part of width, which the first line of a page omits. */
-  leadingGap: number;
-  leftExtent: number;
-  rightExtent: number;
+  /** The characters before this index straddle this line and the next. */
+  cutInEnd: number;
   isBlank: boolean;
   role: 'text' | 'heading' | 'caption';
 }
 
-interface ParagraphFrame {
-  firstLineTop: number;
-  wrappedLineTop: number;
-  bottom: number;
-  /** The start index and the lower limit of bottom-aligned text. */
-  alignment: { index: number; bottom: number } | null;
-}
-
-/** Shortens an indent that is typed as spaces, as getFrame does one that is annotated. */
-function clampLeadingSpaces(measured: MeasuredParagraph): void {
-  const { lineLength } = measured.metrics;
-  const spaceCount = measured.text.search(/[^\u3000]|$/);
-  const spaceLength = sumLengths(measured.advances, 0, spaceCount);
-  if (spaceCount > 2 && spaceLength > lineLength * MAX_INDENT_RATIO) {
-    const freeLength = lineLength - sumLengths(measured.advances, spaceCount);
-    const maxLength = Math.max(freeLength, lineLength * MAX_INDENT_RATIO);
-    for (let index = 0; index < spaceCount; index++) {
-      measured.advances[index] *= Math.min(1, maxLength / spaceLength);
-    }
+function getLineTop(
+  { firstLineTop, wrappedLineTop, cutIn }: ParagraphFrame,
+  lineIndex: number,
+): number {
+  if (lineIndex === 1 && cutIn) {
+    return firstLineTop + cutIn.length;
   }
-}
-
-function getFrame(measured: MeasuredParagraph): ParagraphFrame {
-  const { style = {}, annotations } = measured.paragraph;
-  const { characterPitch, lineLength } = measured.metrics;
-  const padding = style.boxPosition ? characterPitch * BLOCK_BOX_PADDING : 0;
-  const clampIndent = (characterCount = 0) => {
-    if (characterCount === 0) {
-      return 0;
-    }
-    const freeLength = lineLength - 2 * padding - sumLengths(measured.advances);
-    const maxLength = Math.max(freeLength, lineLength * MAX_INDENT_RATIO) + LENGTH_TOLERANCE;
-    return Math.min(characterCount, Math.floor(maxLength / characterPitch)) * characterPitch;
-  };
-  const firstLineTop = padding + clampIndent(style.firstLineIndent);
-  const wrappedLineTop = padding + clampIndent(style.wrappedLineIndent);
-  const bottom = Math.min(
-    lineLength - padding,
-    Math.max(firstLineTop, wrappedLineTop) + (style.maxLineLength || Infinity) * characterPitch,
-  );
-  const aligned = annotations.find(
-    (annotation): annotation is AnnotationOf<'alignBottom'> => annotation.kind === 'alignBottom',
-  );
-  const alignment = aligned && {
-    index: measured.getCellStart(measured.getIndexRange(aligned).start),
-    bottom: Math.max(bottom - clampIndent(aligned.inset), firstLineTop, wrappedLineTop),
-  };
-  return { firstLineTop, wrappedLineTop, bottom, alignment: alignment ?? null };
+  return lineIndex === 0 ? firstLineTop : wrappedLineTop;
 }
 
 type LineSpan = Pick<Line, 'indexes' | 'top' | 'bottom' | 'isJustified' | 'bottomAlignedIndex'>;
 
-function findLineSpan(measured: MeasuredParagraph, frame: ParagraphFrame, start: number): LineSpan {
+function findLineSpan(
+  measured: MeasuredParagraph,
+  frame: ParagraphFrame,
+  previousLines: Line[],
+): LineSpan {
   const { alignment } = frame;
   const textLength = measured.text.length;
-  const top = start === 0 ? frame.firstLineTop : frame.wrappedLineTop;
+  const start = previousLines.at(-1)?.indexes.end ?? 0;
+  const top = getLineTop(frame, previousLines.length);
   const createSpan = (end: number, bottom: number, bottomAlignedIndex: number | null) => ({
     indexes: { start, end },
     top,
@@ -118,46 +72,6 @@ function findLineSpan(measured: MeasuredParagraph, frame: ParagraphFrame, start:
     : createSpan(alignment.index, frame.bottom, null);
 }
 
-function getMaximum(values: number[], { start, end }: TextRange, minimum: number): number {
-  return Math.max(minimum, ...values.slice(start, end));
-}
-
-export function getBoxEnds({ paragraph }: MeasuredParagraph, { start, end }: TextRange) {
-  const position = paragraph.style?.boxPosition;
-  return {
-    opensBox: start === 0 && (position === 'first' || position === 'only'),
-    closesBox: end === paragraph.text.length && (position === 'last' || position === 'only'),
-  };
-}
-
-/** A line is one pitch wide unless its ink needs more. */
-function measureWidth(measured: MeasuredParagraph, indexes: TextRange) {
-  const { fontSize, linePitch, outerLaneWidth } = measured.metrics;
-  const { opensBox, closesBox } = getBoxEnds(measured, indexes);
-  const padding = fontSize * BLOCK_BOX_PADDING;
-  const halfSize = getMaximum(measured.sizes, indexes, fontSize) / 2;
-  const rightExtent =
-    getMaximum(measured.extents.right, indexes, halfSize) + (opensBox ? padding : 0);
-  const leftExtent =
-    getMaximum(measured.extents.left, indexes, halfSize) + (closesBox ? padding : 0);
-  const isObject = opensBox || measured.text.slice(indexes.start, indexes.end).includes('\ufffc');
-  const rightWidth = Math.max(
-    linePitch - halfSize,
-    halfSize + fontSize * MIN_COLUMN_GAP,
-    rightExtent + (isObject ? padding : 0),
-  );
-  const firstLineRightWidth = Math.min(
-    rightWidth,
-    Math.max(rightExtent, halfSize + outerLaneWidth),
-  );
-  return {
-    width: leftExtent + rightWidth,
-    leadingGap: rightWidth - firstLineRightWidth,
-    leftExtent,
-    rightExtent,
-  };
-}
-
 function getRole({ annotations }: Paragraph): Line['role'] {
   if (annotations.some(item => item.kind === 'heading' && item.placement === 'block')) {
     return 'heading';
@@ -178,31 +92,21 @@ export function breakLines(paragraph: Paragraph, metrics: TextMetrics): Line[] {
   const role = getRole(paragraph);
   const isBlank = paragraph.text.trim() === '' && !paragraph.style?.boxPosition;
   const lines: Line[] = [];
-  let start = 0;
   do {
-    const { indexes, top, bottom, isJustified, bottomAlignedIndex } = findLineSpan(
-      measured,
-      frame,
-      start,
-    );
-    const { width, leadingGap, leftExtent, rightExtent } = measureWidth(measured, indexes);
+    const span = findLineSpan(measured, frame, lines);
     lines.push({
-      start: paragraph.start + start,
-      end: paragraph.start + indexes.end,
+      start: paragraph.start + span.indexes.start,
+      end: paragraph.start + span.indexes.end,
       measured,
-      indexes,
-      top,
-      bottom,
-      isJustified,
-      bottomAlignedIndex,
-      width,
-      leadingGap,
-      leftExtent,
-      rightExtent,
+      cutInEnd: 0,
       isBlank,
       role,
+      ...span,
+      ...measureLineWidth(measured, span.indexes),
     });
-    start = indexes.end;
-  } while (start < paragraph.text.length);
+  } while (lines[lines.length - 1].indexes.end < paragraph.text.length);
+  if (frame.cutIn && lines.length > 1) {
+    lines[0] = { ...lines[0], cutInEnd: frame.cutIn.end, role: 'heading' };
+  }
   return lines;
 }

@@ -85,6 +85,9 @@ function getCellLeft(line: Line, index: number, centreX: number): number {
   const { measured } = line;
   const size = measured.sizes[index];
   const halfColumnWidth = measured.metrics.fontSize / 2;
+  if (index < line.cutInEnd) {
+    return centreX - (measured.metrics.linePitch + size) / 2;
+  }
   if (measured.hasFlag(index, Flag.alignRight)) {
     return centreX + halfColumnWidth - size;
   }

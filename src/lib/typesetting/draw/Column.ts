@@ -5,7 +5,7 @@ import type { Point, Rect, Rule, TapTarget, TextMetrics } from '../types';
 import { RunBuilder } from './RunBuilder';
 
 /** In em. */
-const RULE_THICKNESS = 0.045;
+const RULE_THICKNESS = 0.05;
 
 /** One line at its position on the page, and what has been drawn for it. */
 export class Column {
@@ -16,6 +16,7 @@ export class Column {
   readonly rules: Rule[] = [];
   readonly tapTargets: TapTarget[] = [];
   readonly laneRects: Rect[] = [];
+  readonly markCentres: Point[] = [];
 
   constructor(
     readonly line: Line,

@@ -1,4 +1,5 @@
-import { BLOCK_BOX_PADDING, getBoxEnds } from '../breakLines';
+import { getBoxEnds } from '../lineWidth';
+import { BLOCK_BOX_PADDING } from '../paragraphFrame';
 import type { Rule } from '../types';
 import { createBoxRules, getRuleThickness, type BoxEdge, type Column } from './Column';
 

@@ -20,6 +20,8 @@ const EMPHASIS_GLYPHS: Record<EmphasisMark, { glyph: string; scale: number }> = 
   cross: { glyph: '×', scale: 1 },
 };
 
+const UNMARKED_PATTERN = /[\s、。，．「」『』（）]/;
+
 /** In em, at each end of a side line, so that adjacent lines stay distinct. */
 const SIDE_LINE_INSET = 0.06;
 
@@ -53,7 +55,6 @@ function drawLabel(column: Column, item: SideItem, area: Rect, fullText: string)
     return area;
   }
   const hasStart = item.start >= indexes.start;
-  // At the start of a paragraph there is no previous character, so startOverhang is 0.
   const top = area.y - (hasStart ? item.startOverhang : 0);
   const bottom = area.y + area.height + (item.end <= indexes.end ? item.endOverhang : 0);
   const isSpread =
@@ -73,12 +74,17 @@ function drawLabel(column: Column, item: SideItem, area: Rect, fullText: string)
 function drawEmphasisMark(column: Column, cell: PositionedCell, area: Rect, mark: EmphasisMark) {
   const { measured } = column.line;
   const { glyph, scale } = EMPHASIS_GLYPHS[mark];
-  if (/[\s、。，．「」『』（）]/.test(measured.text[cell.index])) {
-    return;
-  }
   const pitch = measured.getPitch(cell.width);
   const glyphLength = Math.min(pitch, area.height);
   const centre = { x: area.x + area.width / 2, y: cell.glyphTop + glyphLength / 2 };
+  // Sideways letters can be narrower than a mark, and then share one.
+  const isCrowded = column.markCentres.some(
+    ({ x, y }) => x === centre.x && Math.abs(y - centre.y) < area.width * scale,
+  );
+  if (isCrowded || UNMARKED_PATTERN.test(measured.text[cell.index])) {
+    return;
+  }
+  column.markCentres.push(centre);
   column.builder.addGlyph(glyph, centre, pitch + cell.expansion, {
     role: 'ruby',
     face: { typeface: measured.metrics.typeface, isBold: false },
@@ -88,7 +94,11 @@ function drawEmphasisMark(column: Column, cell: PositionedCell, area: Rect, mark
 
 function drawSideLine(column: Column, area: Rect, lineStyle: SideLineStyle): void {
   const { metrics } = column.line.measured;
-  const inset = Math.min(metrics.fontSize * SIDE_LINE_INSET, area.height / 2);
+  const height = Math.min(area.height, column.top + column.line.bottom - area.y);
+  const inset = metrics.fontSize * SIDE_LINE_INSET;
+  if (height <= 2 * inset) {
+    return;
+  }
   const isWide = lineStyle === 'double' || lineStyle === 'wavy';
   const width = isWide ? area.width * 0.8 : getRuleThickness(metrics);
   column.rules.push({
@@ -96,7 +106,7 @@ function drawSideLine(column: Column, area: Rect, lineStyle: SideLineStyle): voi
     x: area.x + (area.width - width) / 2,
     y: area.y + inset,
     width,
-    height: area.height - 2 * inset,
+    height: height - 2 * inset,
   });
 }
 

@@ -51,16 +51,21 @@ function getFlag(annotation: Annotation): number {
   }
 }
 
-function setGlyphSize(measured: MeasuredParagraph, { start, end }: TextRange, size: number): void {
+function setGlyphSize(
+  measured: MeasuredParagraph,
+  { start, end }: TextRange,
+  size: number,
+  columnWidth = size,
+): void {
   measured.sizes.fill(size, start, end);
   measured.advances.fill(measured.getPitch(size), start, end);
+  measured.extents.right.fill(columnWidth / 2, start, end);
+  measured.extents.left.fill(columnWidth / 2, start, end);
 }
 
 function scaleText(measured: MeasuredParagraph, range: TextRange, scale: number): void {
-  const size = roundToPixel(measured.metrics.fontSize * scale, measured.metrics.pixelRatio);
-  setGlyphSize(measured, range, size);
-  measured.extents.right.fill(size / 2, range.start, range.end);
-  measured.extents.left.fill(size / 2, range.start, range.end);
+  const { fontSize, pixelRatio } = measured.metrics;
+  setGlyphSize(measured, range, roundToPixel(fontSize * scale, pixelRatio));
 }
 
 function shrinkDiagram(measured: MeasuredParagraph): void {
@@ -85,15 +90,12 @@ export function applyStyles(measured: MeasuredParagraph, annotations: Annotation
       scaleText(measured, measured.getIndexRange(annotation), scale);
     }
   }
-  // These two stay inside their column, so they keep its extents.
   for (const annotation of annotations.filter(({ kind }) => kind === 'smallText')) {
     const size = roundToPixel(fontSize * SMALL_TEXT_SCALE, pixelRatio);
-    setGlyphSize(measured, measured.getIndexRange(annotation), size);
+    setGlyphSize(measured, measured.getIndexRange(annotation), size, fontSize);
   }
   for (const annotation of annotations.filter(({ kind }) => kind === 'inlineNote')) {
-    const range = measured.getIndexRange(annotation);
-    setGlyphSize(measured, range, getRubySize(fontSize, pixelRatio));
-    measured.extents.right.fill(fontSize / 2, range.start, range.end);
-    measured.extents.left.fill(fontSize / 2, range.start, range.end);
+    const size = getRubySize(fontSize, pixelRatio);
+    setGlyphSize(measured, measured.getIndexRange(annotation), size, fontSize);
   }
 }

@@ -55,18 +55,19 @@ function stackAnnotation(measured: MeasuredParagraph, annotation: SideAnnotation
   }
 }
 
-function getOverhangLimit(measured: MeasuredParagraph, index: number, rubySize: number): number {
+function getOverhangLimit(measured: MeasuredParagraph, index: number, item: SideItem): number {
   const isFree =
     OVERHANG_PATTERN.test(measured.text.charAt(index)) &&
+    measured.extents.right[index] <= item.distance &&
     !measured.hasFlag(index, Flag.annotated | Flag.inlineNote);
-  return isFree ? Math.min(rubySize, measured.advances[index] / 2) : 0;
+  return isFree ? Math.min(item.thickness, measured.advances[index] / 2) : 0;
 }
 
 function overhangNeighbors(measured: MeasuredParagraph, item: SideItem, excess: number): void {
   // Two rubies share one overhang on the kana between them, which keeps them apart.
   const previousOverhang = Math.max(0, -(measured.endTrims[item.start - 2] ?? 0));
-  const startLimit = getOverhangLimit(measured, item.start - 1, item.thickness) - previousOverhang;
-  const endLimit = getOverhangLimit(measured, item.end, item.thickness);
+  const startLimit = getOverhangLimit(measured, item.start - 1, item) - previousOverhang;
+  const endLimit = getOverhangLimit(measured, item.end, item);
   item.startOverhang = Math.max(0, Math.min(startLimit, Math.max(excess / 2, excess - endLimit)));
   item.endOverhang = Math.min(endLimit, excess - item.startOverhang);
   measured.startTrims[item.start] = -item.startOverhang;

@@ -8,7 +8,8 @@ import type { Page, Rect } from '../../../lib/typesetting/types';
 import { PageFigure } from './PageFigure';
 
 /** Relative to the width of the character. */
-const NOTE_MARKER_SIZE = 0.2;
+const NOTE_MARKER_SIZE = 0.16;
+const NOTE_MARKER_GAP = 0.05;
 
 interface PageTextProps {
   page: Page;
@@ -21,7 +22,7 @@ interface PageTextProps {
 function NoteMarker({ rect, color }: { rect: Rect; color: string }) {
   const size = rect.width * NOTE_MARKER_SIZE;
   const frame = {
-    left: rect.x - size,
+    left: rect.x - size - rect.width * NOTE_MARKER_GAP,
     top: rect.y + (rect.height - size) / 2,
     width: size,
     height: size,
