@@ -1,7 +1,10 @@
 import { createBundledCatalogueSource } from '../../src/api/bundledCatalogue';
 import { getWorks } from '../../src/lib/catalogue/editions';
+import { encodeSnapshot } from '../../src/lib/catalogue/encodeSnapshot';
+import type { Snapshot } from '../../src/lib/catalogue/snapshot';
 import { createTestWork, TEST_AUTHORS } from '../lib/catalogue/testCatalogue';
 
+const snapshot: Snapshot = require('../../assets/catalogue/snapshot.json');
 const catalogue = createBundledCatalogueSource().getCatalogue();
 const allWorks = getWorks(catalogue, catalogue.searchWorks('').workIds);
 const archiveWorks = allWorks.filter(work => work.source === 'archive');
@@ -12,10 +15,7 @@ describe('contents', () => {
   });
 
   test('credits 1,052 people with the archive works', () => {
-    const {
-      authorWorkRows,
-    }: { authorWorkRows: number[][] } = require('../../assets/catalogue/snapshot.json');
-    const archiveAuthors = authorWorkRows.filter(rows =>
+    const archiveAuthors = snapshot.authorWorkRows.filter(rows =>
       rows.some(row => allWorks[row].source === 'archive'),
     );
     expect(archiveAuthors).toHaveLength(1052);
@@ -29,6 +29,18 @@ describe('contents', () => {
         !/^https:\/\/.+\.zip$/.test(work.fileUrl),
     );
     expect(incompleteWorks).toEqual([]);
+  });
+
+  test('the precomputed title keys and facets are those that the code computes', () => {
+    const currentSnapshot = encodeSnapshot({ works: allWorks, authors: [] });
+    // The reading of a subtitle is not part of a Work, so it cannot be recomputed.
+    const removeSubtitles = (keys: string) => keys.replace(/ .*/g, '').split('\n');
+    expect(removeSubtitles(snapshot.titleKeys)).toEqual(removeSubtitles(currentSnapshot.titleKeys));
+    expect(snapshot.workFacets).toEqual(currentSnapshot.workFacets);
+  });
+
+  test('editions of a work are marked as sharing their title', () => {
+    expect(['127', '128', '1567'].map(catalogue.isTitleShared)).toEqual([true, true, false]);
   });
 
   test('a translation is credited to its author, not its translator', () => {

@@ -49,11 +49,13 @@ export function createCatalogue(snapshot: Snapshot): Catalogue {
       const authorRow = authorRowsById.get(authorId);
       return authorRow === undefined ? [] : authorWorkRows[authorRow].map(row => workIds[row]);
     },
+    getPopularAuthors: maxCount => authorIds.slice(0, maxCount).map((_, row) => getAuthorAt(row)),
     getCollectionWorkIds(collectionId) {
       const mask = getCollectionMask(collectionId);
       return workIds.filter((_, row) => workFacets[row] & mask);
     },
     getFeaturedWorkIds: () => snapshot.featuredWorkIds,
+    isTitleShared: workId => snapshot.sharedTitleRows.includes(workRowsById.get(workId) ?? -1),
     searchWorks(query, filters = {}) {
       const { workRows, authorRows, isApproximate } = searchRows(query);
       const mask = getExclusionMask(filters);

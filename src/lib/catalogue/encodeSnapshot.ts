@@ -55,6 +55,13 @@ function groupRowsByAuthor(works: WorkEntry[]): Map<string, number[]> {
   return rowsByAuthorId;
 }
 
+function findSharedTitleRows(works: Work[]): number[] {
+  const keys = works.map(work => createSearchKey([work.authorId, work.subtitle], [work.titleKana]));
+  const keyCounts = new Map<string, number>();
+  keys.forEach(key => keyCounts.set(key, (keyCounts.get(key) ?? 0) + 1));
+  return keys.flatMap((key, row) => (keyCounts.get(key) === 1 ? [] : row));
+}
+
 /** Sorts works by popularity, keeping the given order of unranked ones, and builds the columns. */
 export function encodeSnapshot(contents: CatalogueContents): Snapshot {
   const works = [...contents.works].sort(
@@ -72,6 +79,7 @@ export function encodeSnapshot(contents: CatalogueContents): Snapshot {
     workUrls: encodeWorks(encodeWorkUrls),
     titleKeys: encodeWorks(createTitleKey),
     workFacets: works.map(getWorkFacets),
+    sharedTitleRows: findSharedTitleRows(works),
     authorIds: joinLines(authors.map(author => author.id)),
     authorRecords: joinLines(authors.map(encodeAuthorRecord)),
     authorKeys: joinLines(authors.map(createAuthorKey)),

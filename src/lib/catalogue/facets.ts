@@ -29,6 +29,8 @@ export const FILTER_VALUES: Filters = {
 
 export const FILTER_NAMES: FilterName[] = ['category', 'orthography', 'era', 'length'];
 
+export const EMPTY_FILTERS: Filters = { category: [], orthography: [], era: [], length: [] };
+
 const MAX_QUICK_READ_MINUTES = 10;
 
 const COLLECTION_PREDICATES: Record<CollectionId, (work: Work) => boolean> = {

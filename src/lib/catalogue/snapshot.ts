@@ -12,6 +12,7 @@ export interface Snapshot {
   /** The normalized title and its reading, each enclosed in tabs, then the subtitle and its reading. */
   titleKeys: string;
   workFacets: number[];
+  sharedTitleRows: number[];
   authorIds: string;
   authorRecords: string;
   /** Each normalized form of the name, enclosed in tabs. */
@@ -101,7 +102,7 @@ export function decodeAuthor(id: string, record: string): Author {
 
 /** Appends the rows of addition. Its featured works, if it has any, replace those of base. */
 export function mergeSnapshots(base: Snapshot, addition: Snapshot): Snapshot {
-  const baseRowCount = base.workFacets.length;
+  const shiftRows = (rows: number[]) => rows.map(row => row + base.workFacets.length);
   const { featuredWorkIds } = addition.featuredWorkIds.length > 0 ? addition : base;
   return {
     workIds: base.workIds + addition.workIds,
@@ -109,12 +110,11 @@ export function mergeSnapshots(base: Snapshot, addition: Snapshot): Snapshot {
     workUrls: base.workUrls + addition.workUrls,
     titleKeys: base.titleKeys + addition.titleKeys,
     workFacets: base.workFacets.concat(addition.workFacets),
+    sharedTitleRows: base.sharedTitleRows.concat(shiftRows(addition.sharedTitleRows)),
     authorIds: base.authorIds + addition.authorIds,
     authorRecords: base.authorRecords + addition.authorRecords,
     authorKeys: base.authorKeys + addition.authorKeys,
-    authorWorkRows: base.authorWorkRows.concat(
-      addition.authorWorkRows.map(rows => rows.map(row => row + baseRowCount)),
-    ),
+    authorWorkRows: base.authorWorkRows.concat(addition.authorWorkRows.map(shiftRows)),
     featuredWorkIds,
   };
 }

@@ -81,8 +81,12 @@ export interface Catalogue {
   getContributors(workId: string): Author[];
   /** Every work that the person wrote, translated or edited. */
   getAuthorWorkIds(authorId: string): string[];
+  /** People in the order of their most read work. */
+  getPopularAuthors(maxCount: number): Author[];
   getCollectionWorkIds(collectionId: CollectionId): string[];
   /** The rotation of Today's book, in its own order. */
   getFeaturedWorkIds(): string[];
+  /** True if the author has another work with this title and subtitle. */
+  isTitleShared(workId: string): boolean;
   searchWorks(query: string, filters?: Partial<Filters>): SearchResult;
 }

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { LineIcon } from '../../../components/LineIcon';
+import { SearchField } from '../../../components/SearchField';
+import { Typography } from '../../../components/Typography';
+import { useAppSelector } from '../../../hooks/storeHooks';
+import { useStrings } from '../../../hooks/useStrings';
+import { discoverStrings } from '../../../i18n/discover';
+import { FILTER_NAMES, type FilterName } from '../../../lib/catalogue/facets';
+import { selectIsOnline } from '../../../store/deviceSlice';
+import type { WorkSearch } from '../hooks/useWorkSearch';
+import { FilterSheet } from './FilterSheet';
+
+function OfflineBanner() {
+  const strings = useStrings(discoverStrings);
+  return (
+    <View role="status" className="flex-row items-center gap-2 bg-mutedBackground px-gutter py-2">
+      <LineIcon name="offline" size="small" color="foregroundMuted" />
+      <Typography variant="caption" color="foregroundMuted" className="flex-1">
+        {strings.offline}
+      </Typography>
+    </View>
+  );
+}
+
+function FilterChip({ name, search }: { name: FilterName; search: WorkSearch }) {
+  const strings = useStrings(discoverStrings);
+  const [isOpen, setIsOpen] = useState(false);
+  const [firstValue, ...otherValues] = search.filters[name];
+  const suffix = otherValues.length > 0 ? ` +${otherValues.length}` : '';
+  return (
+    <>
+      <Chip
+        label={firstValue ? strings.filterValues[firstValue] + suffix : strings.filterNames[name]}
+        isSelected={firstValue !== undefined}
+        trailingIcon="chevronDown"
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      <FilterSheet name={name} search={search} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+export function SearchControls({
+  search,
+  placeholder,
+}: {
+  search: WorkSearch;
+  placeholder: string;
+}) {
+  const isOnline = useAppSelector(selectIsOnline);
+  return (
+    <View className="gap-1.5">
+      <SearchField placeholder={placeholder} query={search.query} onChange={search.setQuery} />
+      <ChipRow>
+        {FILTER_NAMES.map(name => (
+          <FilterChip key={name} name={name} search={search} />
+        ))}
+      </ChipRow>
+      {!isOnline && <OfflineBanner />}
+    </View>
+  );
+}

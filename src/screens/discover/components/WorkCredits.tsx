@@ -1,0 +1,67 @@
+import type { PropsWithChildren } from 'react';
+import { Linking, View } from 'react-native';
+import { Hairline } from '../../../components/Hairline';
+import { LineIcon } from '../../../components/LineIcon';
+import { RowPressable } from '../../../components/RowPressable';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useShowNotice } from '../../../components/Snackbar';
+import { Typography } from '../../../components/Typography';
+import { useStrings } from '../../../hooks/useStrings';
+import { discoverStrings } from '../../../i18n/discover';
+import type { Work } from '../../../lib/catalogue/types';
+
+function CreditRow({
+  label,
+  value,
+  children,
+}: PropsWithChildren<{ label: string; value: string }>) {
+  return (
+    <>
+      <View accessible className="min-h-touchTarget flex-row items-center gap-2 px-gutter py-3">
+        <Typography color="foregroundSubtle" className="mr-3 max-w-[45%]">
+          {label}
+        </Typography>
+        <Typography className="flex-1 text-right">{value}</Typography>
+        {children}
+      </View>
+      <Hairline />
+    </>
+  );
+}
+
+export function WorkCredits({ work }: { work: Work }) {
+  const strings = useStrings(discoverStrings).credits;
+  const showNotice = useShowNotice();
+  const provider = strings[work.source];
+  const inputter = work.source === 'library' ? strings.machineRead : work.inputter;
+  const openSourcePage = () =>
+    Linking.openURL(work.cardUrl).catch(() => showNotice({ message: strings.linkFailed }));
+  return (
+    <>
+      <SectionTitle title={strings.title} />
+      <CreditRow label={strings.sourceEdition} value={work.sourceEdition || strings.notRecorded} />
+      {work.translator !== '' && <CreditRow label={strings.translator} value={work.translator} />}
+      <CreditRow label={strings.inputter} value={inputter || strings.notRecorded} />
+      {work.source === 'archive' && (
+        <CreditRow label={strings.proofreader} value={work.proofreader || strings.notRecorded} />
+      )}
+      <RowPressable role="link" onPress={openSourcePage}>
+        <CreditRow label={provider.label} value={provider.name}>
+          <LineIcon name="external" size="small" color="foregroundSubtle" />
+        </CreditRow>
+      </RowPressable>
+    </>
+  );
+}
+
+export function OcrNotice() {
+  const strings = useStrings(discoverStrings);
+  return (
+    <View className="mt-2 flex-row gap-2">
+      <LineIcon name="info" size="small" color="foregroundMuted" />
+      <Typography variant="caption" color="foregroundMuted" className="flex-1">
+        {strings.ocrNotice}
+      </Typography>
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { BookCover } from '../../../components/BookCover';
+import { LineIcon } from '../../../components/LineIcon';
+import { RowPressable } from '../../../components/RowPressable';
+import { StatRow } from '../../../components/StatRow';
+import { Typography } from '../../../components/Typography';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useStrings } from '../../../hooks/useStrings';
+import { discoverStrings } from '../../../i18n/discover';
+import { formatCount } from '../../../i18n/formats';
+import type { Work } from '../../../lib/catalogue/types';
+import { joinFacts } from '../formatFacts';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import { usePushScreen } from '../hooks/usePushScreen';
+import { useWorkFacts } from '../hooks/useWorkFacts';
+
+const MAX_LARGE_TITLE_LENGTH = 12;
+
+/** One link for the author, each co-author and the translator. */
+function ContributorLinks({ work }: { work: Work }) {
+  const catalogue = useCatalogue();
+  const strings = useStrings(discoverStrings);
+  const { openAuthor } = usePushScreen();
+  const contributors = useMemo(() => {
+    const getOrder = (id: string) => Number(id !== work.authorId);
+    return catalogue
+      .getContributors(work.id)
+      .sort((left, right) => getOrder(left.id) - getOrder(right.id));
+  }, [catalogue, work]);
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      {contributors.map(({ id, name }) => (
+        <RowPressable
+          key={id}
+          role="link"
+          onPress={() => openAuthor(id)}
+          className="min-h-touchTarget shrink flex-row items-center gap-0.5"
+        >
+          <Typography className="shrink">
+            {id !== work.authorId && work.translator.includes(name)
+              ? strings.formatTranslator(name)
+              : name}
+          </Typography>
+          <LineIcon name="chevronRight" size="small" color="foregroundSubtle" />
+        </RowPressable>
+      ))}
+    </View>
+  );
+}
+
+function WorkStats({ work }: { work: Work }) {
+  const { stats, unknown } = useStrings(discoverStrings);
+  const { charCount, durationText } = useWorkFacts(work);
+  return (
+    <StatRow
+      stats={[
+        { label: stats.year, value: String(work.year ?? unknown) },
+        { label: stats.charCount, value: charCount === null ? unknown : formatCount(charCount) },
+        { label: stats.duration, value: durationText ?? unknown },
+      ]}
+    />
+  );
+}
+
+export function WorkHeader({ work }: { work: Work }) {
+  const strings = useStrings(discoverStrings);
+  const layout = useIsNarrow() ? 'flex-col' : 'flex-row items-end';
+  const titleVariant = work.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'screenTitle';
+  return (
+    <View className="gap-5">
+      <View className={`gap-5 px-gutter ${layout}`}>
+        <View className="self-start">
+          <BookCover work={work} size="detail" />
+        </View>
+        <View className="shrink grow">
+          {work.titleKana !== work.title && (
+            <Typography variant="caption" color="foregroundSubtle" numberOfLines={2}>
+              {work.titleKana}
+            </Typography>
+          )}
+          <Typography role="heading" variant={titleVariant} font="minchoBold" selectable>
+            {work.title}
+          </Typography>
+          {work.subtitle !== '' && (
+            <Typography variant="quotation" color="foregroundMuted">
+              {work.subtitle}
+            </Typography>
+          )}
+          <ContributorLinks work={work} />
+          <Typography variant="caption" color="foregroundSubtle">
+            {joinFacts([strings.filterValues[work.category], strings.formatSpelling(work)])}
+          </Typography>
+        </View>
+      </View>
+      <WorkStats work={work} />
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** The window's width, in text-scaled points, that a cover with text beside it needs. */
+const MIN_SIDE_BY_SIDE_WIDTH = 280;
+
+/** True if enlarged text needs the whole width, so that side-by-side content must stack. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}
