@@ -1,5 +1,6 @@
 // The preview's entry point: the counterpart of index.js, with stand-ins as the services.
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
 import { createFakeClock } from '../fakes/fakeClock';
 import { loadReturningReader } from '../returningReader';
@@ -24,6 +25,8 @@ async function startPreview(): Promise<void> {
     localStorage.setItem(SEEDED_KEY, 'true');
   }
 
+  // react-native-web reports a screen reader in every browser.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   document.body.dataset.text = scenario.settings.text;
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 

@@ -1,0 +1,14 @@
+import type { TextRange } from '../document/types';
+
+export function containsOffset(range: TextRange, offset: number): boolean {
+  return range.start <= offset && offset < range.end;
+}
+
+export function hasOverlap(first: TextRange, second: TextRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** Returns the smallest range that covers both. */
+export function mergeRanges(first: TextRange, second: TextRange): TextRange {
+  return { start: Math.min(first.start, second.start), end: Math.max(first.end, second.end) };
+}
