@@ -7,18 +7,18 @@ function createTranslator(source: string, target: string): (text: string) => str
   return text => text.replace(pattern, character => target[source.indexOf(character)]);
 }
 
-const replaceObsoleteKana = createTranslator('ゐゑヰヱぢづヂヅ', 'いえイエじずジズ');
-const softenHRow = createTranslator('はひふへほ', 'わいうえお');
+export const replaceObsoleteKana = createTranslator('ゐゑヰヱぢづヂヅ', 'いえイエじずジズ');
+export const softenHRow = createTranslator('はひふへほ', 'わいうえお');
 const enlargeSmallKana = createTranslator(
   'ぁぃぅぇぉっゃゅょゎゕゖゔ',
   'あいうえおつやゆよわかけぶ',
 );
-const reduceYRow = createTranslator('やゆよ', 'ゃゅょ');
+export const reduceYRow = createTranslator('やゆよ', 'ゃゅょ');
 
 const VOWEL_KANA = { a: 'あ', i: 'い', u: 'う', e: 'え', o: 'お' };
 
 /** Respells the long vowel that kana forms with a following う: かう, きう, けう give こう, きゅう, きょう. */
-function contractLongVowel(kana: string): string {
+export function contractLongVowel(kana: string): string {
   switch (getVowel(kana)) {
     case 'a':
       return `${kana === 'わ' ? 'お' : changeVowel(kana, 'o')}う`;
@@ -100,6 +100,7 @@ export function foldKana(text: string): string {
 export function getPronunciationKey(reading: string): string {
   return foldKana(applySoundChanges(foldKana(expandRepeatMarks(reading))))
     .replace(/いう/g, 'ゆう')
+    .replace(/([あかがさざただなはばまやらわ])お/g, (_, kana: string) => contractLongVowel(kana))
     .replace(/([おこごそぞとどのほぼぽもよろ])お/g, '$1う')
     .replace(/(.)む/g, '$1ん');
 }

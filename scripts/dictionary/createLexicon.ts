@@ -1,0 +1,49 @@
+import { containsKanji, isKatakana } from '../../src/lib/japanese/scripts';
+import { groupBy } from './collections';
+import { createEntryForms, removeDuplicateForms } from './createForms';
+import { parseEdictLine, parseNameLine } from './edict';
+import {
+  createEntries,
+  createEntry,
+  type Lexicon,
+  type LexiconEntry,
+  type LexiconForm,
+} from './lexicon';
+import { SUPPLEMENT_LINES, addMissingCodes } from './supplement';
+import { mergeUnidic, type UnidicWord } from './unidic';
+
+export function createLexicon(edictLines: string[], unidicWords: UnidicWord[]): Lexicon {
+  const lines = [...edictLines, ...SUPPLEMENT_LINES].flatMap(line => parseEdictLine(line) ?? []);
+  const entries = createEntries(lines.map(addMissingCodes));
+  const forms = [...entries.flatMap(createEntryForms), ...mergeUnidic(entries, unidicWords)];
+  return {
+    entries: new Map(entries.map(entry => [entry.id, entry])),
+    forms: removeDuplicateForms(forms),
+  };
+}
+
+/** Adds every name to the lexicon's entries. Returns their forms, which are yet to be selected. */
+export function addNameEntries(lexicon: Lexicon, nameLines: string[]): Map<string, LexiconForm[]> {
+  const firstId = lexicon.entries.size + 1;
+  const entries: LexiconEntry[] = nameLines
+    .flatMap(line => parseNameLine(line) ?? [])
+    .filter(({ spelling }) => containsKanji(spelling) || isKatakana(spelling))
+    .map((line, index) => createEntry([line], firstId + index, true));
+  entries.forEach(entry => lexicon.entries.set(entry.id, entry));
+  return groupBy(entries.flatMap(createEntryForms), form => form.key);
+}
+
+/** Removes the derived spellings of words that the archive never uses, and the entries without a form. */
+export function pruneLexicon({ entries, forms }: Lexicon, attestedFormIds: Set<string>): Lexicon {
+  const attestedEntryIds = new Set(
+    forms.filter(form => attestedFormIds.has(form.id)).map(form => form.entryId),
+  );
+  const keptForms = forms.filter(
+    form => form.source !== 'variant' || attestedEntryIds.has(form.entryId),
+  );
+  const keptEntryIds = new Set(keptForms.map(form => form.entryId));
+  return {
+    forms: keptForms,
+    entries: new Map([...entries].filter(([id]) => keptEntryIds.has(id))),
+  };
+}

@@ -1,0 +1,64 @@
+import { isKana } from '../../src/lib/japanese/scripts';
+import { sumBy } from './collections';
+import type { RubyCounts, RubyEvidence } from './countRubies';
+import type { LexiconEntry, LexiconForm } from './lexicon';
+import { getWordKey, type UnidicWord } from './unidic';
+
+const MIN_WORK_COUNT = 2;
+const MIN_SINGLE_WORK_RUBY_COUNT = 3;
+const MIN_DISTINCTIVE_NAME_LENGTH = 3;
+
+function isAttested(form: LexiconForm, evidence: RubyEvidence | undefined): boolean {
+  if (!evidence) {
+    return false;
+  }
+  const rubyCount = sumBy([...evidence.ordinary, ...evidence.selective], count => count);
+  return (
+    evidence.workCount >= MIN_WORK_COUNT ||
+    (form.key.length > 1 && rubyCount >= MIN_SINGLE_WORK_RUBY_COUNT)
+  );
+}
+
+/** Returns the forms known only from ruby that occur often enough not to be a misprint or a pun. */
+export function selectArchiveForms(counts: RubyCounts): LexiconForm[] {
+  return [...counts.archiveForms.values()].filter(form =>
+    isAttested(form, counts.evidenceByFormId.get(form.id)),
+  );
+}
+
+interface NameSources {
+  nameFormsByKey: Map<string, LexiconForm[]>;
+  entries: Map<number, LexiconEntry>;
+  unidicWords: UnidicWord[];
+}
+
+/** Returns the names that occur in the archive: read so by a ruby, or printed and not easily mistaken. */
+export function selectNameForms(
+  { nameFormsByKey, entries, unidicWords }: NameSources,
+  counts: RubyCounts,
+): LexiconForm[] {
+  const unidicNames = new Set(
+    unidicWords.filter(word => word.isName).map(word => getWordKey(word.spelling, word.reading)),
+  );
+  return [...nameFormsByKey].flatMap(([key, forms]) =>
+    forms.filter((form, index) => {
+      const evidence = counts.evidenceByFormId.get(form.id);
+      if (key.length > 1 ? evidence : isAttested(form, evidence)) {
+        return true;
+      }
+      if (!counts.nameRunCounts.has(key)) {
+        return false;
+      }
+      const isSurname = entries
+        .get(form.entryId ?? -1)
+        ?.senses[0].partsOfSpeech.includes('surname');
+      const isDistinctive =
+        key.length >= MIN_DISTINCTIVE_NAME_LENGTH || (isSurname && forms.length === 1);
+      return (
+        isKana(key) ||
+        (isDistinctive && index === 0) ||
+        unidicNames.has(getWordKey(key, form.stemReading))
+      );
+    }),
+  );
+}

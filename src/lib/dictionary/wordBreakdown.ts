@@ -1,0 +1,63 @@
+import { voiceFirstKana } from '../japanese/kana';
+import { modernizeKanji } from '../japanese/oldKanji';
+import { containsKanji, isKanji } from '../japanese/scripts';
+import { createAnalysisText, detectProseStyle } from './analysisText';
+import { createWords } from './createWords';
+import { buildLattice, findBestPath } from './lattice';
+import { hasEntry, type Match } from './match';
+import { compareReadings } from './rubyAgreement';
+import type { Dictionary, KanjiDetails, Word } from './types';
+
+export interface WordBreakdown {
+  /** The smaller words of a compound or an unlisted word. Their offsets are indexes into the word. */
+  parts: Word[];
+  kanji: KanjiDetails[];
+}
+
+/** The cost of a part whose reading is not heard in the whole word. */
+const UNHEARD_PART_COST = 8;
+const MIN_KANA_PART_LENGTH = 3;
+
+function isHeardInWord(part: Match, wordLength: number, wordReading: string): boolean {
+  // compareReadings lets a kanji stand for any kana.
+  const pattern =
+    (part.start > 0 ? '々' : '') + part.surfaceReading + (part.end < wordLength ? '々' : '');
+  return [pattern, pattern.replace(part.surfaceReading, voiceFirstKana)].some(
+    candidate => compareReadings(candidate, wordReading) !== 'different',
+  );
+}
+
+async function findParts(dictionary: Dictionary, word: Word): Promise<Word[]> {
+  const text = createAnalysisText({ text: word.headword }, detectProseStyle(word.headword));
+  const { length } = text.text;
+  const lattice = (await buildLattice(dictionary, text))
+    .filter(match => match.end - match.start < length && (hasEntry(match) || !match.form))
+    .map(match =>
+      !word.reading || isHeardInWord(match, length, word.reading)
+        ? match
+        : { ...match, cost: match.cost + UNHEARD_PART_COST },
+    );
+  const parts = await createWords(dictionary, text, findBestPath(text, lattice));
+  // Scraps of kana match some word by chance.
+  const realParts = parts.filter(
+    part =>
+      part.entry && (containsKanji(part.surface) || part.surface.length >= MIN_KANA_PART_LENGTH),
+  );
+  const isSimpleWord = word.entry !== null && realParts.length < 2;
+  return isSimpleWord ? [] : realParts;
+}
+
+async function findKanji(dictionary: Dictionary, text: string): Promise<KanjiDetails[]> {
+  const characters = [...new Set(modernizeKanji(text))].filter(isKanji);
+  const kanji = await dictionary.getKanji(characters);
+  return characters.flatMap(character => kanji.get(character) ?? []);
+}
+
+/** Returns what a word is made of, which is all that is known of a word with no entry. */
+export async function getWordBreakdown(dictionary: Dictionary, word: Word): Promise<WordBreakdown> {
+  const [parts, kanji] = await Promise.all([
+    findParts(dictionary, word),
+    findKanji(dictionary, containsKanji(word.surface) ? word.surface : word.headword),
+  ]);
+  return { parts, kanji };
+}
