@@ -29,10 +29,15 @@ export function Chip({
       className="min-h-touchTarget justify-center"
     >
       <View
-        className={`min-h-9 min-w-touchTarget flex-row items-center justify-center gap-1 rounded-chip border px-2.5 ${surface}`}
+        className={`min-h-9 min-w-touchTarget flex-row items-center justify-center rounded-chip border px-1.5 ${surface}`}
       >
         {children}
-        <Typography font={isSelected ? 'semibold' : 'regular'} color={color}>
+        <Typography
+          variant="label"
+          font={isSelected ? 'semibold' : 'regular'}
+          color={color}
+          className="px-0.5"
+        >
           {label}
         </Typography>
         {trailingIcon && <LineIcon name={trailingIcon} size="small" color={color} />}

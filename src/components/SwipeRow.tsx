@@ -40,10 +40,17 @@ function SwipeAction({ label, icon, isDestructive, onPress }: RowAction) {
 export function SwipeRow({
   actions,
   accessory,
+  onPress,
+  onLongPress,
   children,
-  ...pressProps
 }: PropsWithChildren<SwipeRowProps>) {
   const swipeable = useRef<SwipeableMethods>(null);
+
+  // The touch that drags the row must not also press it.
+  const wasDragged = useRef(false);
+  const markDragged = () => {
+    wasDragged.current = true;
+  };
 
   const renderActions = () => (
     <View aria-hidden className="flex-row">
@@ -61,10 +68,20 @@ export function SwipeRow({
   );
 
   return (
-    <Swipeable ref={swipeable} overshootRight={false} renderRightActions={renderActions}>
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={markDragged}
+      onSwipeableCloseStartDrag={markDragged}
+      renderRightActions={renderActions}
+    >
       <View className="flex-row items-center bg-background">
         <RowPressable
-          {...pressProps}
+          onPressIn={() => {
+            wasDragged.current = false;
+          }}
+          onPress={() => !wasDragged.current && onPress()}
+          onLongPress={onLongPress}
           className="flex-1"
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>

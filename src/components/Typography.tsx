@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -8,6 +9,7 @@ const VARIANTS = {
   heading: { size: 'text-heading', font: 'semibold' },
   quotation: { size: 'text-quotation', font: 'mincho' },
   body: { size: 'text-body', font: 'regular' },
+  label: { size: 'text-label', font: 'regular' },
   caption: { size: 'text-caption', font: 'regular' },
   tabLabel: { size: 'text-tabLabel', font: 'regular' },
 } as const;
@@ -35,14 +37,39 @@ const COLOR_CLASSES = {
   snackbarAction: 'text-snackbarAction',
 };
 
+/** Pretendard JP 1.3.9 has the glyphs of 戸 and 戶 swapped, so Noto Sans draws them. */
+const SWAPPED_GLYPH_PATTERN = /([戸戶])/;
+const SUBSTITUTE_FONT_CLASSES: Partial<Record<Font, string>> = {
+  regular: 'font-gothic',
+  semibold: 'font-gothicBold',
+  bold: 'font-gothicBold',
+};
+
 export const MAX_FONT_SCALE = 2;
+
+type Font = keyof typeof FONT_CLASSES;
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof VARIANTS;
-  font?: keyof typeof FONT_CLASSES;
+  font?: Font;
   color?: TextColor;
+}
+
+function substituteSwappedGlyphs(child: ReactNode, font: Font): ReactNode {
+  if (typeof child !== 'string' || !SWAPPED_GLYPH_PATTERN.test(child)) {
+    return child;
+  }
+  return child.split(SWAPPED_GLYPH_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} className={SUBSTITUTE_FONT_CLASSES[font]}>
+        {part}
+      </Text>
+    ),
+  );
 }
 
 /** All text outside the page. className is for layout; size, font and colour are props. */
@@ -51,6 +78,7 @@ export function Typography({
   font = VARIANTS[variant].font,
   color = 'foreground',
   className = '',
+  children,
   ...textProps
 }: TypographyProps) {
   return (
@@ -58,6 +86,8 @@ export function Typography({
       className={`${VARIANTS[variant].size} ${FONT_CLASSES[font]} ${COLOR_CLASSES[color]} ${className}`}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-    />
+    >
+      {Children.map(children, child => substituteSwappedGlyphs(child, font))}
+    </Text>
   );
 }

@@ -9,6 +9,8 @@ interface WorkSummaryProps {
   coverSize?: 'small' | 'medium';
   caption?: string;
   accessory?: ReactNode;
+  /** Leaves room for a control over the row's top right corner. */
+  isTitleInset?: boolean;
 }
 
 /** The content of a list row for a work. children follow the caption. */
@@ -17,13 +19,14 @@ export function WorkSummary({
   coverSize = 'small',
   caption,
   accessory,
+  isTitleInset,
   children,
 }: PropsWithChildren<WorkSummaryProps>) {
   return (
     <View className="flex-row items-center gap-3.5 px-gutter py-2.5">
       <BookCover work={work} size={coverSize} />
       <View className="flex-1">
-        <Typography variant="heading" numberOfLines={2}>
+        <Typography variant="heading" numberOfLines={2} className={isTitleInset ? 'pr-8' : ''}>
           {work.title}
           {work.subtitle !== '' && (
             <Typography color="foregroundMuted">{`  ${work.subtitle}`}</Typography>

@@ -25,6 +25,7 @@ export const ICON_PATHS = {
   closeCircle: `${RING}M9 9l6 6M15 9l-6 6`,
   compass: `${RING}M15.8 8.2l-2 5.6-5.6 2 2-5.6z`,
   contents: 'M9 6h11M9 12h11M9 18h11M4.5 6h.1M4.5 12h.1M4.5 18h.1',
+  contrast: `${RING}M12 3v18M12 9l4.5-4.5M12 14.5l8-8M12 20l8.8-8.8`,
   download: 'M12 4v11M7.5 10.5L12 15l4.5-4.5M5 20h14',
   edit: 'M4 20l1-4.5L16 4.5a2.4 2.4 0 0 1 3.5 3.5L8.5 19zM14.5 6l3.5 3.5',
   explain: 'M6 4h12a2 2 0 0 1 2 2v9a2 2 0 0 1-2 2H8l-4 3.5V6a2 2 0 0 1 2-2zM8 8.5h8M8 12.5h5',

@@ -46,6 +46,7 @@ const MIGRATIONS: string[][] = [
       headword TEXT NOT NULL,
       reading TEXT NOT NULL,
       meaning TEXT NOT NULL,
+      synonyms TEXT NOT NULL,
       search_text TEXT NOT NULL,
       first_met_at INTEGER NOT NULL,
       last_met_at INTEGER NOT NULL,

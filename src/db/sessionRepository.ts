@@ -1,4 +1,5 @@
 import type { HistoryWindow } from '../lib/plan/planRules';
+import type { DailyTotal } from '../lib/reading/history';
 import type { ReadingTotal } from '../lib/reading/readingSpeed';
 import type { Session } from '../lib/reading/types';
 import type { LocalDate } from '../lib/time/localDate';
@@ -65,11 +66,10 @@ export async function countHiddenSessions(
   return sessionCount;
 }
 
-export function listDailyTotals(
-  database: Database,
-): Promise<(ReadingTotal & { localDate: LocalDate })[]> {
+export function listDailyTotals(database: Database): Promise<DailyTotal[]> {
   return database.selectRows(
-    `SELECT local_date AS localDate, ${TOTAL_COLUMNS} FROM sessions GROUP BY local_date`,
+    `SELECT local_date AS localDate, ${TOTAL_COLUMNS} FROM sessions
+     GROUP BY local_date ORDER BY local_date`,
   );
 }
 

@@ -12,6 +12,7 @@ const en = {
   moreActions: 'More actions',
   pro: 'Pro',
   loadFailed: 'This could not be loaded.',
+  linkFailed: 'No app on this device can open that link.',
   saveFailures: {
     storageFull: 'Not enough space',
     unknown: 'Your change could not be saved.',
@@ -39,6 +40,7 @@ const ja: typeof en = {
   moreActions: 'その他の操作',
   pro: 'Pro',
   loadFailed: '読み込めませんでした。',
+  linkFailed: 'このリンクを開けるアプリがありません。',
   saveFailures: {
     storageFull: '空き容量が足りません',
     unknown: '変更を保存できませんでした。',

@@ -147,6 +147,7 @@ export const typeScale = {
   heading: { fontSize: 16, lineHeight: 23 },
   quotation: { fontSize: 15, lineHeight: 25 },
   body: { fontSize: 14, lineHeight: 21 },
+  label: { fontSize: 13, lineHeight: 19 },
   caption: { fontSize: 12, lineHeight: 17 },
   tabLabel: { fontSize: 11, lineHeight: 15 },
 };
