@@ -1,5 +1,6 @@
 import { toPng } from 'html-to-image';
 import { createBundledCatalogueSource } from '../../src/api/bundledCatalogue';
+import { createWikiSource } from '../../src/api/wikiSource';
 import { createWorkSource } from '../../src/api/workSource';
 import type { Services } from '../../src/services/Services';
 import type { SharedFile } from '../../src/services/ShareService';
@@ -29,9 +30,10 @@ export async function createPreviewServices(scenario: Scenario, clock: FakeClock
     authors: sampleAuthors,
     featuredWorkIds: sampleWorks.map(({ id }) => id),
   });
+  const fakes = createFakeServices({ scenario, clock, storage, defaultLocale: navigator.language });
   const httpClient = createPreviewHttpClient(scenario);
   return {
-    ...createFakeServices({ scenario, clock, storage, defaultLocale: navigator.language }),
+    ...fakes,
     catalogueSource,
     inferenceRuntime: createOnnxWebRuntime({
       ort,
@@ -48,6 +50,10 @@ export async function createPreviewServices(scenario: Scenario, clock: FakeClock
         return () => delete document.body.dataset.wakeLock;
       },
     },
+    wikiSource: createWikiSource({
+      httpClient,
+      appVersion: fakes.deviceCapabilities.getAppVersion(),
+    }),
     workSource: createWorkSource({
       httpClient,
       getWork: workId => catalogueSource.getCatalogue().getWork(workId),

@@ -6,6 +6,7 @@ import { getTextDirectory } from '../../scripts/shared/corpus';
 import { createArchiveRouter } from './archiveRouter';
 import { createBundleMiddleware, getBundlePath } from './previewBundler';
 import { buildStyles } from './previewStyles';
+import { createWikipediaRouter } from './wikipediaRouter';
 
 async function startServer(): Promise<void> {
   const { values } = parseArgs({
@@ -27,6 +28,7 @@ async function startServer(): Promise<void> {
   app.use('/generated', express.static('assets/generated'));
   app.use('/vendor/sql.js', express.static('node_modules/sql.js/dist'));
   app.use('/vendor/onnxruntime', express.static('node_modules/onnxruntime-web/dist'));
+  app.use('/remote/:archive', createWikipediaRouter());
   app.use('/remote/fixtures', createArchiveRouter({ isUpstreamEnabled: false }));
   app.use(
     '/remote/all',

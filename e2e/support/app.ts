@@ -9,7 +9,14 @@ export interface LaunchOptions extends Partial<ScenarioSettings> {
 /** Launches the app, or relaunches it with its stored data, and waits for the first screen. */
 export async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
   const parameters = new URLSearchParams({ archive: 'fixtures', wikipedia: 'article', ...options });
-  await page.goto(`/app?${parameters}`);
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/main\.bundle/, { timeout: 0 }),
+    page.goto(`/app?${parameters}`),
+  ]);
+  if (bundleResponse.status() >= 400) {
+    const { message } = await (await page.request.get(bundleResponse.url())).json();
+    throw new Error(`The app does not bundle: ${message}`);
+  }
   await page.locator('#splash').waitFor({ state: 'detached' });
 }
 

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { createBundledCatalogueSource } from '../api/bundledCatalogue';
+import { createWikiSource } from '../api/wikiSource';
 import { createWorkSource } from '../api/workSource';
 import type { Services } from '../services/Services';
 import { createAudioPlayer } from './audioPlayer';
@@ -22,13 +23,14 @@ import { createWakeLock } from './wakeLock';
 
 export function createNativeServices(): Services {
   const catalogueSource = createBundledCatalogueSource();
+  const deviceCapabilities = createDeviceCapabilities();
   const httpClient = axios.create();
   return {
     billing: createBilling(),
     catalogueSource,
     clock: createClock(),
     databaseProvider: createDatabaseProvider(),
-    deviceCapabilities: createDeviceCapabilities(),
+    deviceCapabilities,
     fileStore: createFileStore(),
     keyValueStore: createKeyValueStore(),
     networkMonitor: createNetworkMonitor(),
@@ -41,6 +43,7 @@ export function createNativeServices(): Services {
     speechSynthesizer: createSpeechSynthesizer(),
     viewCapture: createViewCapture(),
     wakeLock: createWakeLock(),
+    wikiSource: createWikiSource({ httpClient, appVersion: deviceCapabilities.getAppVersion() }),
     workSource: createWorkSource({
       httpClient,
       getWork: workId => catalogueSource.getCatalogue().getWork(workId),

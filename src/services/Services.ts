@@ -16,6 +16,7 @@ import type { SplashScreen } from './SplashScreen';
 import type { ViewCapture } from './ViewCapture';
 import type { WakeLock } from './WakeLock';
 import type { WebViewComponent } from './WebView';
+import type { WikiSource } from './WikiSource';
 import type { WorkSource } from './WorkSource';
 
 /** Everything at the device boundary. The entry point builds it and hands it to App. */
@@ -37,6 +38,7 @@ export interface Services {
   speechSynthesizer: SpeechSynthesizer;
   viewCapture: ViewCapture;
   wakeLock: WakeLock;
+  wikiSource: WikiSource;
   workSource: WorkSource;
   WebView: WebViewComponent;
 }

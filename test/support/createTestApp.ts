@@ -5,6 +5,7 @@ import { createFakeFileStore } from '../../dev/fakes/fakeFileStore';
 import type { StorageServices } from '../../dev/fakes/guardWrites';
 import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
 import { sampleAuthors, sampleWorks } from '../../dev/fixtures/sampleCatalogue';
+import { createSampleWorkSource } from '../../dev/fixtures/sampleWorkSource';
 import { createScenario, type ScenarioSettings } from '../../dev/scenario';
 import { createBundledCatalogueSource } from '../../src/api/bundledCatalogue';
 import type { Database } from '../../src/services/Database';
@@ -62,7 +63,8 @@ export async function createTestServices(options: TestAppOptions = {}) {
     splashScreen: { hideSplash: async () => undefined },
     viewCapture: { captureView: rejectMissingService('viewCapture') },
     wakeLock: { acquireLock: () => () => undefined },
-    workSource: { fetchWork: rejectMissingService('workSource') },
+    wikiSource: { fetchSummary: rejectMissingService('wikiSource') },
+    workSource: createSampleWorkSource(),
     WebView: () => null,
     ...options.services,
   };
