@@ -1,3 +1,4 @@
+import { FIGURE_PLACEHOLDER } from '../document/documentText';
 import type { Paragraph, TextRange } from '../document/types';
 import { LENGTH_TOLERANCE } from './lengths';
 import { findLineEnd, getNaturalLength } from './lineFitting';
@@ -20,7 +21,7 @@ export interface Line extends TextRange, LineWidth {
   /** The characters before this index straddle this line and the next. */
   cutInEnd: number;
   isBlank: boolean;
-  role: 'text' | 'heading' | 'caption';
+  role: 'text' | 'heading' | 'figure' | 'caption';
 }
 
 function getLineTop(
@@ -72,7 +73,10 @@ function findLineSpan(
     : createSpan(alignment.index, frame.bottom, null);
 }
 
-function getRole({ annotations }: Paragraph): Line['role'] {
+function getRole({ text, annotations }: Paragraph): Line['role'] {
+  if (text.trim() === FIGURE_PLACEHOLDER) {
+    return 'figure';
+  }
   if (annotations.some(item => item.kind === 'heading' && item.placement === 'block')) {
     return 'heading';
   }

@@ -21,7 +21,7 @@ const MIN_ROW_COUNT = 4;
 const HANGING_LENGTH = 0.5;
 
 /** In em: the text, its ruby, a gloss and a gap. */
-const MIN_GLOSS_LINE_SPACING = 2.1;
+const MIN_GLOSS_LINE_SPACING = 2.3;
 
 export interface PageGeometryInput {
   window: { width: number; height: number };

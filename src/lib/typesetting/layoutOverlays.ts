@@ -1,12 +1,11 @@
-import { RunBuilder } from './draw/RunBuilder';
 import { isLatinLabel, measureLabel, splitGraphemes } from './labels';
+import { Lane, type LabelRequest } from './Lane';
 import { floorToPixel, getRubySize, LENGTH_TOLERANCE } from './lengths';
 import { getBoundingRect, selectCells } from './rects';
-import type { FontFace, OverlayText, Page, PageGeometry, PageLine, Rect, TextRun } from './types';
+import type { FontFace, OverlayText, Page, PageLine, TextRun } from './types';
 
 const OVERLAY_FACE: FontFace = { typeface: 'gothic', isBold: false };
 
-/** In em of the base text: how far a label may reach past its word, and its gap to other labels. */
 const READING_LIMITS = { overhang: 0.5, gap: 0 };
 const GLOSS_LIMITS = { overhang: 4, gap: 0.3 };
 
@@ -21,96 +20,22 @@ const MIN_SHORTENED_GLOSS_LENGTH = 2.5;
 
 const ELLIPSIS = '…';
 
-/** The gap to the right of one column. */
-interface Lane {
-  line: PageLine;
-  geometry: PageGeometry;
-  builder: RunBuilder;
-  occupiedRects: Rect[];
-}
-
-interface LabelRequest {
-  text: string;
-  base: Rect;
-  /** The words of the other labels, which keep the room beside them. */
-  otherBases: Rect[];
-}
-
-function getBottom({ y, height }: Rect): number {
-  return y + height;
-}
-
-/** Returns the free strips beside the base, from the text outwards. */
-function listFreeStrips(
-  lane: Lane,
-  request: LabelRequest,
-  width: number,
-  limits: typeof GLOSS_LIMITS,
-): Rect[] {
-  const { base, otherBases } = request;
-  const { fontSize, blockTop, lineLength } = lane.geometry;
-  const middle = base.y + base.height / 2;
-  const innerLeft = Math.min(
-    base.x + base.width,
-    (base.x + base.width + lane.line.laneRight - width) / 2,
-  );
-  const outerLefts = lane.occupiedRects
-    .filter(rect => rect.y < getBottom(base) && getBottom(rect) > base.y)
-    .map(rect => rect.x + rect.width)
-    .filter(left => left + width <= lane.line.laneRight + LENGTH_TOLERANCE);
-  return [innerLeft, ...outerLefts.sort((left, right) => left - right)].flatMap(x => {
-    const obstacles = lane.occupiedRects.filter(
-      rect => rect.x < x + width - LENGTH_TOLERANCE && rect.x + rect.width > x + LENGTH_TOLERANCE,
-    );
-    let top = Math.max(blockTop, base.y - limits.overhang * fontSize);
-    let bottom = Math.min(blockTop + lineLength, getBottom(base) + limits.overhang * fontSize);
-    for (const rect of [...obstacles, ...otherBases]) {
-      if (rect.y + rect.height / 2 < middle) {
-        top = Math.max(top, getBottom(rect) + limits.gap * fontSize);
-      } else {
-        bottom = Math.min(bottom, rect.y - limits.gap * fontSize);
-      }
-    }
-    return top < middle && middle < bottom ? [{ x, y: top, width, height: bottom - top }] : [];
-  });
-}
-
-/** Returns the innermost strip that holds length, or else the longest. */
-function chooseStrip(strips: Rect[], length: number): Rect | undefined {
-  return (
-    strips.find(({ height }) => height >= length) ??
-    [...strips].sort((left, right) => right.height - left.height)[0]
-  );
-}
-
-/** Centres a label on its base as far as the strip allows, and marks its area as occupied. */
-function addLabel(
-  lane: Lane,
-  { text, base }: LabelRequest,
-  strip: Rect,
-  role: 'gloss' | 'addedReading',
-) {
-  const isSpread = role === 'addedReading';
-  const labelLength = measureLabel(text, OVERLAY_FACE) * strip.width;
-  const length = Math.min(strip.height, Math.max(labelLength, isSpread ? base.height : 0));
-  const centredTop = base.y + (base.height - length) / 2;
-  const top = Math.max(strip.y, Math.min(centredTop, getBottom(strip) - length));
-  const area = { x: strip.x + strip.width / 2, top, length, isSpread };
-  lane.builder.addLabel(text, area, { role, face: OVERLAY_FACE, fontSize: strip.width });
-  lane.occupiedRects.push({ ...strip, y: top, height: length });
+function getLength(text: string, size: number): number {
+  return measureLabel(text, OVERLAY_FACE) * size;
 }
 
 function addReading(lane: Lane, request: LabelRequest): void {
   const { fontSize, pixelRatio } = lane.geometry;
-  const laneWidth = lane.line.laneRight - request.base.x - request.base.width;
   const size = Math.min(
     getRubySize(fontSize, pixelRatio),
-    floorToPixel(Math.max(laneWidth, fontSize * MIN_READING_SIZE), pixelRatio),
+    floorToPixel(Math.max(lane.width, fontSize * MIN_READING_SIZE), pixelRatio),
   );
-  const length = measureLabel(request.text, OVERLAY_FACE) * size;
-  const strip = chooseStrip(listFreeStrips(lane, request, size, READING_LIMITS), length);
+  const length = getLength(request.text, size);
+  const strip = lane.findStrip(request, { width: size, length }, READING_LIMITS);
   if (strip && strip.height >= length * MIN_READING_SHRINK) {
-    addLabel(lane, request, strip, 'addedReading');
+    const area = lane.reserveArea(strip, request.base, Math.max(length, request.base.height));
+    const style = { role: 'addedReading', face: OVERLAY_FACE, fontSize: size } as const;
+    lane.builder.addLabel(request.text, { ...area, isSpread: true }, style);
   }
 }
 
@@ -127,11 +52,13 @@ function shortenGloss(text: string, maxLength: number): string | undefined {
 
 function addGloss(lane: Lane, request: LabelRequest): void {
   const size = getRubySize(lane.geometry.fontSize, lane.geometry.pixelRatio);
-  const length = measureLabel(request.text, OVERLAY_FACE) * size;
-  const strip = chooseStrip(listFreeStrips(lane, request, size, GLOSS_LIMITS), length);
+  const length = getLength(request.text, size);
+  const strip = lane.findStrip(request, { width: size, length }, GLOSS_LIMITS);
   const text = strip && shortenGloss(request.text, strip.height / size);
-  if (text) {
-    addLabel(lane, { ...request, text }, strip, 'gloss');
+  if (text && size <= lane.width + LENGTH_TOLERANCE) {
+    const area = lane.reserveArea(strip, request.base, getLength(text, size));
+    const style = { role: 'gloss', face: OVERLAY_FACE, fontSize: size } as const;
+    lane.builder.addLabel(text, { ...area, isSpread: false }, style);
   }
 }
 
@@ -148,14 +75,21 @@ function getGlossPart({ start, end, text }: OverlayText, line: PageLine): string
   return line.start <= middle && middle < line.end ? text : '';
 }
 
-function createRequests(line: PageLine, overlays: OverlayText[], getPart: typeof getGlossPart) {
+function createRequests(
+  { line, geometry }: Lane,
+  overlays: OverlayText[],
+  getPart: typeof getGlossPart,
+): LabelRequest[] {
+  // The two rows of an inline note have no lane of their own.
+  const noteSize = getRubySize(geometry.fontSize, geometry.pixelRatio);
+  const lineCells = line.cells.filter(cell => cell.width > noteSize);
   const labels = overlays
-    .map(overlay => ({ text: getPart(overlay, line), cells: selectCells(line.cells, overlay) }))
+    .map(overlay => ({ text: getPart(overlay, line), cells: selectCells(lineCells, overlay) }))
     .filter(({ text, cells }) => text !== '' && cells.length > 0)
     .map(({ text, cells }) => ({ text, base: getBoundingRect(cells) }));
-  return labels.map((label, index): LabelRequest => ({
+  return labels.map((label, index) => ({
     ...label,
-    otherBases: labels.slice(index + 1).map(({ base }) => base),
+    laterBases: labels.slice(index + 1).map(({ base }) => base),
   }));
 }
 
@@ -164,12 +98,10 @@ export function layoutOverlays(
   page: Page,
   { readings, glosses }: { readings: OverlayText[]; glosses: OverlayText[] },
 ): TextRun[] {
-  const { geometry } = page;
   return page.lines.flatMap(line => {
-    const builder = new RunBuilder(geometry.pixelRatio);
-    const lane = { line, geometry, builder, occupiedRects: [...line.laneRects] };
-    createRequests(line, readings, getReadingPart).forEach(request => addReading(lane, request));
-    createRequests(line, glosses, getGlossPart).forEach(request => addGloss(lane, request));
-    return builder.runs;
+    const lane = new Lane(line, page.geometry);
+    createRequests(lane, readings, getReadingPart).forEach(request => addReading(lane, request));
+    createRequests(lane, glosses, getGlossPart).forEach(request => addGloss(lane, request));
+    return lane.builder.runs;
   });
 }

@@ -4,6 +4,7 @@ import type { Column } from './draw/Column';
 import { drawBlockBoxes } from './draw/drawBlockBoxes';
 import { drawColumn } from './draw/drawColumn';
 import { LENGTH_TOLERANCE, sumLengths } from './lengths';
+import { getRight } from './rects';
 import type { Page, PageGeometry, PageLine } from './types';
 
 interface PageInput {
@@ -20,15 +21,13 @@ function getUsedWidth(lines: Line[]): number {
 
 /** Returns the lines that take room: the text, and as many blank lines before it as fit. */
 function selectVisibleLines(lines: Line[], { blockWidth }: PageGeometry): Line[] {
-  const visibleLines = lines.slice(0, lines.map(line => line.isBlank).lastIndexOf(false) + 1);
-  while (visibleLines[0]?.isBlank && getUsedWidth(visibleLines) > blockWidth + LENGTH_TOLERANCE) {
-    visibleLines.shift();
+  const blankFlags = lines.map(line => line.isBlank);
+  const end = blankFlags.lastIndexOf(false) + 1;
+  let start = blankFlags.indexOf(false);
+  while (start > 0 && getUsedWidth(lines.slice(start - 1, end)) <= blockWidth + LENGTH_TOLERANCE) {
+    start--;
   }
-  return visibleLines;
-}
-
-function isFigureLine({ measured, indexes }: Line): boolean {
-  return measured.text.slice(indexes.start, indexes.end).trim() === '\ufffc';
+  return lines.slice(start, end);
 }
 
 /** Returns the blank width at the right of the page. */
@@ -37,8 +36,8 @@ function getStartMargin(visibleLines: Line[], { geometry, isRemainder }: PageInp
   const textLines = visibleLines.filter(line => !line.isBlank);
   const isCentred =
     textLines.some(line => line.measured.paragraph.style?.isPageCentred) ||
-    (textLines.some(isFigureLine) &&
-      textLines.every(line => isFigureLine(line) || line.role === 'caption'));
+    (textLines.some(({ role }) => role === 'figure') &&
+      textLines.every(({ role }) => role === 'figure' || role === 'caption'));
   if (isCentred) {
     const textWidth = getUsedWidth(visibleLines.slice(visibleLines.indexOf(textLines[0])));
     return freeWidth - (geometry.blockWidth - textWidth) / 2;
@@ -60,11 +59,15 @@ function createPageLine(line: Line, columns: Column[]): PageLine {
   const { start, end } = line;
   const index = columns.findIndex(column => column.line === line);
   if (index < 0) {
-    return { start, end, laneRight: 0, cells: [], laneRects: [] };
+    return { start, end, laneLeft: 0, laneRight: 0, cells: [], laneRects: [] };
   }
-  const { x, cells, laneRects } = columns[index];
+  const { x, cells, sideItemRects, tapTargets } = columns[index];
+  const laneLeft = x + line.measured.metrics.fontSize / 2;
+  const laneRects = [...sideItemRects, ...cells, ...tapTargets.map(({ rect }) => rect)].filter(
+    rect => getRight(rect) > laneLeft + LENGTH_TOLERANCE,
+  );
   const laneRight = x - line.leftExtent + line.width - (index === 0 ? line.leadingGap : 0);
-  return { start, end, laneRight, cells, laneRects };
+  return { start, end, laneLeft, laneRight, cells, laneRects };
 }
 
 export function layoutPage(input: PageInput): Page {

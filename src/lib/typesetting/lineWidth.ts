@@ -1,3 +1,4 @@
+import { FIGURE_PLACEHOLDER } from '../document/documentText';
 import type { TextRange } from '../document/types';
 import type { MeasuredParagraph } from './measure/MeasuredParagraph';
 import { BLOCK_BOX_PADDING } from './paragraphFrame';
@@ -37,7 +38,8 @@ export function measureLineWidth(measured: MeasuredParagraph, indexes: TextRange
     getMaximum(measured.extents.right, indexes, halfSize) + (opensBox ? padding : 0);
   const leftExtent =
     getMaximum(measured.extents.left, indexes, halfSize) + (closesBox ? padding : 0);
-  const isObject = opensBox || measured.text.slice(indexes.start, indexes.end).includes('\ufffc');
+  const isObject =
+    opensBox || measured.text.slice(indexes.start, indexes.end).includes(FIGURE_PLACEHOLDER);
   const rightWidth = Math.max(
     linePitch - halfSize,
     halfSize + fontSize * MIN_COLUMN_GAP,

@@ -94,6 +94,21 @@ function getCellLeft(line: Line, index: number, centreX: number): number {
   return centreX - (measured.hasFlag(index, Flag.alignLeft) ? halfColumnWidth : size / 2);
 }
 
+function getTextTop(line: Line, naturalLength: number, cellCount: number): number {
+  const { measured, indexes, role } = line;
+  const freeLength = Math.max(0, measured.metrics.lineLength - naturalLength);
+  const isWholeParagraph = indexes.end - indexes.start === measured.text.length;
+  if (
+    (role === 'figure' || role === 'caption') &&
+    isWholeParagraph &&
+    line.bottomAlignedIndex === null
+  ) {
+    return freeLength / 2;
+  }
+  // One cell that is longer than the indented line takes the indent's room.
+  return cellCount === 1 ? Math.min(line.top, freeLength) : line.top;
+}
+
 /** Justifies a line and gives each cell its area. origin is the top of the column's centre line. */
 export function positionCells(line: Line, origin: Point): PositionedCell[] {
   const { measured, indexes } = line;
@@ -103,9 +118,7 @@ export function positionCells(line: Line, origin: Point): PositionedCell[] {
   const slack = line.bottom - line.top - naturalLength;
   const compressionRatio = getCompressionRatio(line, -slack);
   const expansions = distributeSlack(line, cellStarts, slack);
-  // One cell that is longer than the indented line, such as a figure, takes the indent's room.
-  const maxTop = cellStarts.length === 1 ? measured.metrics.lineLength - naturalLength : Infinity;
-  let y = origin.y + Math.max(0, Math.min(line.top, maxTop));
+  let y = origin.y + getTextTop(line, naturalLength, cellStarts.length);
 
   const cells = cellStarts.map((index, position): PositionedCell => {
     if (index === line.bottomAlignedIndex && !line.isJustified) {

@@ -1,6 +1,14 @@
 import type { TextRange } from '../document/types';
 import type { Point, Rect } from './types';
 
+export function getRight({ x, width }: Rect): number {
+  return x + width;
+}
+
+export function getBottom({ y, height }: Rect): number {
+  return y + height;
+}
+
 /** rects must not be empty. */
 export function getBoundingRect(rects: Rect[]): Rect {
   const x = Math.min(...rects.map(rect => rect.x));
@@ -8,8 +16,8 @@ export function getBoundingRect(rects: Rect[]): Rect {
   return {
     x,
     y,
-    width: Math.max(...rects.map(rect => rect.x + rect.width)) - x,
-    height: Math.max(...rects.map(rect => rect.y + rect.height)) - y,
+    width: Math.max(...rects.map(getRight)) - x,
+    height: Math.max(...rects.map(getBottom)) - y,
   };
 }
 

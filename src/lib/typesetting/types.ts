@@ -72,10 +72,11 @@ export interface Rule extends Rect {
 export interface Cell extends TextRange, Rect {}
 
 export interface PageLine extends TextRange {
-  /** The right limit of the lane, the gap beside the column in which its ruby is set. */
+  /** The edges of the lane: the gap to the right of the column, in which its ruby is set. */
+  laneLeft: number;
   laneRight: number;
   cells: Cell[];
-  /** The areas of the ruby, marks and side lines to the right of the column. */
+  /** What occupies the lane: ruby, marks, side lines, and anything wider than body text. */
   laneRects: Rect[];
 }
 

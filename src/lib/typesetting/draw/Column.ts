@@ -15,7 +15,7 @@ export class Column {
   readonly builder: RunBuilder;
   readonly rules: Rule[] = [];
   readonly tapTargets: TapTarget[] = [];
-  readonly laneRects: Rect[] = [];
+  readonly sideItemRects: Rect[] = [];
   readonly markCentres: Point[] = [];
 
   constructor(

@@ -5,7 +5,7 @@ import type { FontFace, Point, RunRole, TextRun } from '../types';
 import { getVerticalForm } from '../verticalForms';
 
 /** In points: how far a glyph may lie from a row of an existing run and still join it. */
-const MERGE_TOLERANCE = 0.26;
+const MERGE_TOLERANCE = 0.4;
 
 export interface RunStyle {
   role: RunRole;

@@ -1,7 +1,11 @@
 import type { Annotation, AnnotationOf } from '../../document/types';
 import { BOX_PADDING, getFigureSize, groupKunten } from '../measure/measureInlineObjects';
 import { getBoundingRect, selectCells } from '../rects';
+import type { FontFace } from '../types';
 import { createBoxRules, getRuleThickness, type BoxEdge, type Column } from './Column';
+
+/** In Mincho, the hairlines of 一 and 二 vanish at half size. */
+const ORDER_MARK_FACE: FontFace = { typeface: 'gothic', isBold: false };
 
 function drawKunten(column: Column, annotations: Annotation[]): void {
   const { measured } = column.line;
@@ -11,16 +15,19 @@ function drawKunten(column: Column, annotations: Annotation[]): void {
       continue;
     }
     const { fontSize } = group;
-    const style = { role: 'body' as const, face: measured.getFace(cell.index), fontSize };
     const top = cell.y + cell.height - cell.expansion - group.length;
-    const drawMarks = (text: string, x: number) => {
+    const drawMarks = (text: string, x: number, face: FontFace) => {
       if (text !== '') {
-        const length = Math.min(text.length * fontSize, group.length);
-        column.builder.addLabel(text, { x, top, length, isSpread: false }, style);
+        const length = Math.min((text.length * measured.getPitch(cell.width)) / 2, group.length);
+        column.builder.addLabel(
+          text,
+          { x, top, length, isSpread: true },
+          { role: 'body', face, fontSize },
+        );
       }
     };
-    drawMarks(group.okurigana, cell.x + cell.width - fontSize / 2);
-    drawMarks(group.order, cell.x + fontSize / 2);
+    drawMarks(group.okurigana, cell.x + cell.width - fontSize / 2, measured.getFace(cell.index));
+    drawMarks(group.order, cell.x + fontSize / 2, ORDER_MARK_FACE);
   }
 }
 

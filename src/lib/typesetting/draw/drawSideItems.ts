@@ -126,8 +126,6 @@ export function drawSideItems(column: Column): void {
     } else {
       area = drawLabel(column, item, area, annotation.text);
     }
-    if (annotation.side === 'right') {
-      column.laneRects.push(area);
-    }
+    column.sideItemRects.push(area);
   }
 }

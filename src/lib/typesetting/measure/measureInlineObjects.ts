@@ -43,8 +43,10 @@ export function groupKunten(measured: MeasuredParagraph, annotations: Annotation
       const fontSize = getRubySize(measured.sizes[index], measured.metrics.pixelRatio);
       const group = groups.get(index) ?? { index, okurigana: '', order: '', fontSize, length: 0 };
       group[annotation.role] += annotation.text;
+      // Multiples of half the pitch keep the column to few runs.
       group.length = Math.min(
-        fontSize * Math.max(group.okurigana.length, group.order.length),
+        (measured.getPitch(measured.sizes[index]) / 2) *
+          Math.max(group.okurigana.length, group.order.length),
         measured.metrics.lineLength / 2,
       );
       groups.set(index, group);

@@ -3,6 +3,7 @@ import { parseMarkup } from '../../../../src/lib/aozora/parseWork';
 import { createMemoryWork } from '../../../../src/lib/document/memoryWork';
 import { breakLines } from '../../../../src/lib/typesetting/breakLines';
 import { Paginator } from '../../../../src/lib/typesetting/Paginator';
+import { getBottom } from '../../../../src/lib/typesetting/rects';
 import type { TypeSettings } from '../../../../src/lib/typesetting/settings';
 import type { Page, PageGeometry, Rect, TextRun } from '../../../../src/lib/typesetting/types';
 
@@ -63,10 +64,6 @@ export function findGlyph(page: Pick<Page, 'runs'>, text: string): GlyphBox {
     throw new Error(`No run has the glyph "${text}"`);
   }
   return box;
-}
-
-export function getBottom({ y, height }: Rect): number {
-  return y + height;
 }
 
 export function getCentre({ x, y, width, height }: Rect) {
