@@ -2,15 +2,18 @@ import type { Dictionary } from '../dictionary/types';
 import { readParagraphs } from '../document/readWork';
 import type { StoredWork, TextRange } from '../document/types';
 import { alignTranscript } from './alignTranscript';
-import { createPhoneticText } from './phoneticText';
+import {
+  convertToPhoneticWords,
+  createTranscriptConverter,
+  joinKana,
+  type PhoneticWord,
+} from './phoneticText';
 import { splitPassage } from './splitPassage';
 import { getSpokenRubies } from './spokenRubies';
 
 /** Text before the page, which the transcript still holds just after a turn. */
 const LEADING_CONTEXT_LENGTH = 60;
-/** Enough characters to fill the kana that alignTranscript compares. */
-const TRANSCRIPT_TAIL_LENGTH = 40;
-/** The reader cannot see past the page, and recognition lags, so the page turns this many kana early. */
+/** The user cannot see past the page, and recognition lags, so the page turns this many kana early. */
 const PAGE_TURN_LEAD = 3;
 
 export interface ReadAlongPosition {
@@ -18,53 +21,67 @@ export interface ReadAlongPosition {
   isPageComplete: boolean;
 }
 
+interface PhoneticSentence {
+  range: TextRange;
+  words: PhoneticWord[];
+}
+
 /** Follows a growing transcript through one page, by reading. */
 export class PageAligner {
-  private readonly dictionary: Dictionary;
-  private readonly sentences: (TextRange & { kanaEnd: number })[] = [];
-  private kana = '';
-  private pageStartIndex = 0;
-  private currentIndex = 0;
+  private readonly sentences: { range: TextRange; endIndex: number }[] = [];
+  private readonly convertTranscript: (transcript: string) => Promise<string>;
+  private readonly pageStartIndex: number;
+  private readonly kana: string = '';
+  private currentIndex: number;
 
-  private constructor(dictionary: Dictionary) {
-    this.dictionary = dictionary;
-  }
-
-  static async loadPage(dictionary: Dictionary, work: StoredWork, page: TextRange) {
-    const aligner = new PageAligner(dictionary);
-    const range = { start: Math.max(0, page.start - LEADING_CONTEXT_LENGTH), end: page.end };
-    for (const paragraph of await readParagraphs(work, range)) {
-      for (const sentence of splitPassage(paragraph.text, getSpokenRubies(paragraph))) {
-        const start = paragraph.start + sentence.start;
-        const end = paragraph.start + sentence.end;
-        if (end > range.start && start < range.end) {
-          const { kana, sourceIndexes } = await createPhoneticText(dictionary, sentence);
-          const countKanaBefore = (offset: number) =>
-            sourceIndexes.filter(index => start + index < offset).length;
-          aligner.pageStartIndex += countKanaBefore(page.start);
-          aligner.kana += kana.slice(0, countKanaBefore(page.end));
-          aligner.sentences.push({ start, end, kanaEnd: aligner.kana.length });
-        }
-      }
+  constructor(dictionary: Dictionary, sentences: PhoneticSentence[], page: TextRange) {
+    for (const { range, words } of sentences) {
+      this.kana += joinKana(words.filter(word => word.end <= page.end));
+      this.sentences.push({ range, endIndex: this.kana.length });
     }
-    aligner.currentIndex = aligner.pageStartIndex;
-    return aligner;
+    const allWords = sentences.flatMap(sentence => sentence.words);
+    this.pageStartIndex = joinKana(allWords.filter(word => word.start < page.start)).length;
+    this.currentIndex = this.pageStartIndex;
+    this.convertTranscript = createTranscriptConverter(dictionary);
   }
 
   /** Returns null, and does not move, unless the end of the transcript is clearly on this page. */
   async followTranscript(transcript: string): Promise<ReadAlongPosition | null> {
-    const text = transcript.slice(-TRANSCRIPT_TAIL_LENGTH);
-    const { kana } = await createPhoneticText(this.dictionary, { text });
-    const alignment = alignTranscript(this.kana, kana, this.currentIndex);
+    const transcriptKana = await this.convertTranscript(transcript);
+    const alignment = alignTranscript(this.kana, transcriptKana, this.currentIndex);
     if (!alignment || alignment.endIndex <= this.pageStartIndex) {
       return null;
     }
     const { endIndex, unmatchedLength } = alignment;
     this.currentIndex = endIndex;
-    const [{ start, end }] = this.sentences.filter(sentence => sentence.kanaEnd >= endIndex);
+    const [{ range }] = this.sentences.filter(sentence => sentence.endIndex >= endIndex);
     return {
-      sentence: { start, end },
+      sentence: range,
       isPageComplete: endIndex + unmatchedLength + PAGE_TURN_LEAD >= this.kana.length,
     };
   }
+}
+
+export async function loadPageAligner(
+  dictionary: Dictionary,
+  work: StoredWork,
+  page: TextRange,
+): Promise<PageAligner> {
+  const contextStart = Math.max(0, page.start - LEADING_CONTEXT_LENGTH);
+  const sentences: PhoneticSentence[] = [];
+  for (const paragraph of await readParagraphs(work, { start: contextStart, end: page.end })) {
+    for (const sentence of splitPassage(paragraph.text, getSpokenRubies(paragraph))) {
+      const range = {
+        start: paragraph.start + sentence.start,
+        end: paragraph.start + sentence.end,
+      };
+      if (range.end > contextStart && range.start < page.end) {
+        sentences.push({
+          range,
+          words: await convertToPhoneticWords(dictionary, sentence, range.start),
+        });
+      }
+    }
+  }
+  return new PageAligner(dictionary, sentences, page);
 }

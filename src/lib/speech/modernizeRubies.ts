@@ -13,7 +13,9 @@ type GetReadings = (spelling: string) => string[];
 
 function findEqualReading(candidates: string[], reading: string): string | undefined {
   const key = getPronunciationKey(reading);
-  return candidates.find(candidate => getPronunciationKey(candidate) === key);
+  return candidates.includes(reading)
+    ? reading
+    : candidates.find(candidate => getPronunciationKey(candidate) === key);
 }
 
 /** Respells a compound part by part, so that the ふく of 病院服 stays. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useServices } from '../../../hooks/useServices';
-import { PageAligner } from '../../../lib/speech/PageAligner';
+import { loadPageAligner, type PageAligner } from '../../../lib/speech/PageAligner';
 import { startContinuousRecognition } from '../../../store/listening/continuousRecognition';
 import {
   type ListeningPrompt,
@@ -41,7 +41,7 @@ export function useReadAlong(isRunning: boolean): boolean {
     if (slide?.kind === 'title') {
       reader.turnPage('next');
     } else if (slide?.kind === 'text') {
-      pendingAligner.current = PageAligner.loadPage(dictionary, reader.storedWork, slide);
+      pendingAligner.current = loadPageAligner(dictionary, reader.storedWork, slide);
       pendingAligner.current.catch(() => stopWithPrompt('failed'));
     }
     return () => {
