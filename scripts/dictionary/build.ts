@@ -19,7 +19,10 @@ import { readKanjiDetails } from './kanjidic';
 import type { Lexicon } from './lexicon';
 import { createMemoryDictionary } from './memoryDictionary';
 import { BUNDLED_DICTIONARY_PATH } from './openDictionary';
+import { addRelations } from './relations';
 import { selectArchiveForms, selectNameForms } from './selectForms';
+import { SUPPLEMENT_LINES } from './supplement';
+import { readSudachiGroups, readWordNetGroups } from './thesauri';
 import { listTrainingFiles, orderByPopularity } from './trainingWorks';
 import { readUnidicWords, type UnidicWord } from './unidic';
 import { writeDatabase, type DictionaryContent } from './writeDatabase';
@@ -29,7 +32,7 @@ const USAGE =
 
 /** Each pass segments the text with the costs that the previous one gave. */
 const PRELIMINARY_PASSES = [
-  { totalLength: 1_500_000, maxWorkLength: 3000 },
+  { totalLength: 1_000_000, maxWorkLength: 3000 },
   { totalLength: 3_000_000, maxWorkLength: 3000 },
 ];
 
@@ -107,14 +110,13 @@ async function countCorpusWords({ lexicon, kanji, files }: Sources, rubies: Ruby
 
 async function createContent(): Promise<DictionaryContent> {
   const unidicWords = readUnidicWords(path.join(inputDirectory, 'unidic-lite/dicdir/sys.dic'));
+  const kanji = readKanjiDetails(
+    path.join(inputDirectory, 'kanjidic-xml/usr/share/edict/kanjidic2.xml.gz'),
+  );
+  const edictLines = readEdictLines(path.join(inputDirectory, 'edict/usr/share/edict/edict'));
   const sources = {
-    lexicon: createLexicon(
-      readEdictLines(path.join(inputDirectory, 'edict/usr/share/edict/edict')),
-      unidicWords,
-    ),
-    kanji: readKanjiDetails(
-      path.join(inputDirectory, 'kanjidic-xml/usr/share/edict/kanjidic2.xml.gz'),
-    ),
+    lexicon: createLexicon([...edictLines, ...SUPPLEMENT_LINES], unidicWords, kanji),
+    kanji,
     files: orderByPopularity(listTrainingFiles(textDirectory, excludedIdsPath), popularityPath),
   };
   const rubies = await learnFromRubies(sources, unidicWords);
@@ -128,7 +130,13 @@ async function createContent(): Promise<DictionaryContent> {
     ),
     historicalSpellings: rubies.historicalSpellings,
   });
-  return { lexicon, factsByEntryId, usageByEntryId, kanji: sources.kanji };
+  addRelations(lexicon, factsByEntryId, [
+    ...readWordNetGroups(path.join(inputDirectory, 'nltk_data/corpora')),
+    ...readSudachiGroups(
+      path.join(inputDirectory, 'sudachi-synonyms-dictionary/sudachi-synonyms-dictionary.json'),
+    ),
+  ]);
+  return { lexicon, factsByEntryId, usageByEntryId, kanji };
 }
 
 async function buildDictionary(): Promise<void> {

@@ -11,8 +11,13 @@ import {
   type LexiconEntry,
   type LexiconForm,
 } from './lexicon';
-import { listPartlyKanaSpellings, listShortenedSpellings } from './spellingVariants';
+import {
+  listPartlyKanaSpellings,
+  listShortenedSpellings,
+  type KanjiReadings,
+} from './spellingVariants';
 import { listStems, type Spelling, type Stem } from './stems';
+import { findKanaPriorCount } from './supplement';
 
 // Prior counts are relative to an ordinary spelling of an ordinary word, which has 1.
 const COMMON_WEIGHT = 20;
@@ -22,7 +27,7 @@ const NAME_WEIGHT = 0.1;
 const MODERN_TAG_WEIGHT = 0.2;
 const USUALLY_KANA_WEIGHT = 5;
 const RARELY_KANA_WEIGHT = 0.05;
-const PARTICLE_WEIGHT = 300;
+const PARTICLE_WEIGHT = 100;
 
 function hasPartOfSpeech(sense: EdictSense, ...partsOfSpeech: string[]): boolean {
   return sense.partsOfSpeech.some(partOfSpeech => partsOfSpeech.includes(partOfSpeech));
@@ -40,7 +45,7 @@ function getAttachment({ senses }: LexiconEntry): Attachment | null {
     return 'prefix';
   }
   if (isOnly('suffix', 'counter')) {
-    return senses.every(sense => hasPartOfSpeech(sense, 'counter')) ? 'counter' : 'suffix';
+    return senses.some(sense => hasPartOfSpeech(sense, 'counter')) ? 'counter' : 'suffix';
   }
   return null;
 }
@@ -63,18 +68,13 @@ function getKanaWeight(entry: LexiconEntry): number {
   if (!isUsuallyKana(entry)) {
     return weight * RARELY_KANA_WEIGHT;
   }
-  return weight * (getAttachment(entry) === 'particle' ? PARTICLE_WEIGHT : USUALLY_KANA_WEIGHT);
+  // An auxiliary verb is normally part of an inflection, not a word of its own.
+  const isParticle = ['prt', 'cop'].includes(entry.senses[0].codes[0]);
+  return weight * (isParticle ? PARTICLE_WEIGHT : USUALLY_KANA_WEIGHT);
 }
 
 function listShortenedStems(stem: Stem): Stem[] {
-  // An ichidan or しく stem keeps its last kana, which the eye reads as part of the ending.
-  const keepsLastKana =
-    stem.conjugationClass !== null && !/^(?:godan|adjective)/.test(stem.conjugationClass);
-  return listShortenedSpellings(stem.text, keepsLastKana ? 1 : 0).map(text => ({
-    ...stem,
-    text,
-    isDerived: true,
-  }));
+  return listShortenedSpellings(stem).map(text => ({ ...stem, text, isDerived: true }));
 }
 
 interface SpellingOptions {
@@ -109,12 +109,15 @@ export function createSpellingForms(
 }
 
 /** Creates the forms of every spelling of an entry, and of its reading. An id may repeat. */
-export function createEntryForms(entry: LexiconEntry): LexiconForm[] {
+export function createEntryForms(
+  entry: LexiconEntry,
+  kanjiReadings: KanjiReadings = new Map(),
+): LexiconForm[] {
   const kanjiLines = entry.lines.filter(line => !isKana(line.spelling));
   const kanjiForms = kanjiLines.flatMap(({ spelling: text, reading, isCommon, isIrregular }) => {
     const priorCount =
       getEntryWeight(entry) * (isCommon ? COMMON_WEIGHT : 1) * (isIrregular ? IRREGULAR_WEIGHT : 1);
-    const variants = entry.isName ? [] : listPartlyKanaSpellings({ text, reading });
+    const variants = entry.isName ? [] : listPartlyKanaSpellings({ text, reading }, kanjiReadings);
     return [
       ...createSpellingForms(entry, { text, reading }, { priorCount }),
       ...variants.flatMap(variant =>
@@ -125,7 +128,8 @@ export function createEntryForms(entry: LexiconEntry): LexiconForm[] {
   const readings =
     entry.isName && kanjiLines.length > 0 ? [] : listUnique(entry.lines.map(line => line.reading));
   const isIrregular = entry.lines.every(line => line.isIrregular);
-  const priorCount = getKanaWeight(entry) * (isIrregular ? VARIANT_WEIGHT : 1);
+  const priorCount =
+    findKanaPriorCount(entry.lines) ?? getKanaWeight(entry) * (isIrregular ? VARIANT_WEIGHT : 1);
   return [
     ...kanjiForms,
     ...readings.flatMap(reading =>

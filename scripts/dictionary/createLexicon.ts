@@ -1,3 +1,4 @@
+import type { KanjiDetails } from '../../src/lib/dictionary/types';
 import { containsKanji, isKatakana } from '../../src/lib/japanese/scripts';
 import { groupBy } from './collections';
 import { createEntryForms, removeDuplicateForms } from './createForms';
@@ -9,13 +10,24 @@ import {
   type LexiconEntry,
   type LexiconForm,
 } from './lexicon';
-import { SUPPLEMENT_LINES, addMissingCodes } from './supplement';
+import { indexKanjiReadings } from './spellingVariants';
+import { addMissingCodes } from './supplement';
 import { mergeUnidic, type UnidicWord } from './unidic';
 
-export function createLexicon(edictLines: string[], unidicWords: UnidicWord[]): Lexicon {
-  const lines = [...edictLines, ...SUPPLEMENT_LINES].flatMap(line => parseEdictLine(line) ?? []);
+const FIRST_NAME_ID = 300_000;
+
+export function createLexicon(
+  edictLines: string[],
+  unidicWords: UnidicWord[],
+  kanji: KanjiDetails[],
+): Lexicon {
+  const kanjiReadings = indexKanjiReadings(kanji);
+  const lines = edictLines.flatMap(line => parseEdictLine(line) ?? []);
   const entries = createEntries(lines.map(addMissingCodes));
-  const forms = [...entries.flatMap(createEntryForms), ...mergeUnidic(entries, unidicWords)];
+  const forms = [
+    ...entries.flatMap(entry => createEntryForms(entry, kanjiReadings)),
+    ...mergeUnidic(entries, unidicWords),
+  ];
   return {
     entries: new Map(entries.map(entry => [entry.id, entry])),
     forms: removeDuplicateForms(forms),
@@ -24,13 +36,15 @@ export function createLexicon(edictLines: string[], unidicWords: UnidicWord[]): 
 
 /** Adds every name to the lexicon's entries. Returns their forms, which are yet to be selected. */
 export function addNameEntries(lexicon: Lexicon, nameLines: string[]): Map<string, LexiconForm[]> {
-  const firstId = lexicon.entries.size + 1;
   const entries: LexiconEntry[] = nameLines
     .flatMap(line => parseNameLine(line) ?? [])
     .filter(({ spelling }) => containsKanji(spelling) || isKatakana(spelling))
-    .map((line, index) => createEntry([line], firstId + index, true));
+    .map((line, index) => createEntry([line], FIRST_NAME_ID + index, true));
   entries.forEach(entry => lexicon.entries.set(entry.id, entry));
-  return groupBy(entries.flatMap(createEntryForms), form => form.key);
+  return groupBy(
+    entries.flatMap(entry => createEntryForms(entry)),
+    form => form.key,
+  );
 }
 
 /** Removes the derived spellings of words that the archive never uses, and the entries without a form. */

@@ -2,11 +2,7 @@ import type { AnalysisText } from '../../src/lib/dictionary/analysisText';
 import { agreesWithRuby, hasEntry, type Match } from '../../src/lib/dictionary/match';
 import { matchReadings, type ReadingMatch } from '../../src/lib/dictionary/matchReadings';
 import { matchSpellings } from '../../src/lib/dictionary/matchSpellings';
-import {
-  applyRubies,
-  compareReadings,
-  getSplitRubyCost,
-} from '../../src/lib/dictionary/rubyAgreement';
+import { applyRubies, compareReadings, splitsRuby } from '../../src/lib/dictionary/rubyAgreement';
 import { listStemQueries } from '../../src/lib/dictionary/stemQueries';
 import type { Dictionary, Ruby } from '../../src/lib/dictionary/types';
 import { modernizeReading } from '../../src/lib/japanese/historicalKana';
@@ -94,9 +90,7 @@ async function explainUnlistedReading(
   const nameForm = context.nameFormsByKey
     .get(key)
     ?.find(form => compareReadings(ruby.reading, form.stemReading) === 'exact');
-  if (nameForm && !readingMatch?.isRelated) {
-    return { ...range, form: nameForm };
-  }
+
   const compound = selectBestMatch(
     matches.filter(
       match =>
@@ -106,6 +100,11 @@ async function explainUnlistedReading(
         !match.form?.conjugationClass,
     ),
   );
+  const isOtherName =
+    context.entries.get(nameForm?.entryId ?? -1)?.senses[0].partsOfSpeech[0] === 'otherName';
+  if (nameForm && !readingMatch?.isRelated && !(compound && isOtherName)) {
+    return { ...range, form: nameForm };
+  }
   if (readingMatch && (!compound || readingMatch.end > ruby.end)) {
     const { stemEnd, end } = readingMatch;
     return { stemEnd, end, form: explainByReading(context, text, readingMatch, ruby) };
@@ -135,7 +134,7 @@ export async function explainRuby(
   const matches = (
     await matchSpellings(context.dictionary, text, listStemQueries(text, ruby.start))
   )
-    .filter(match => match.end >= ruby.end && getSplitRubyCost(text, match) === 0)
+    .filter(match => match.end >= ruby.end && !splitsRuby(text, match))
     .map(match => applyRubies(text, match));
   const agreeingMatches = matches.filter(agreesWithRuby);
   const bestMatch = selectBestMatch(agreeingMatches);

@@ -1,12 +1,16 @@
 import { isKana } from '../../src/lib/japanese/scripts';
 import { addCount, groupBy, sumBy } from './collections';
 import type { RubyCounts, RubyEvidence } from './countRubies';
-import { isUsuallyKana, type Lexicon, type LexiconForm } from './lexicon';
+import { isUsuallyKana, type Lexicon, type LexiconEntry, type LexiconForm } from './lexicon';
 
 export interface CorpusCounts {
   rubies?: Pick<RubyCounts, 'evidenceByFormId' | 'contradictionsByKey'>;
   /** How often the segmenter chose each form id, scaled to REFERENCE_WORD_COUNT words. */
   formCounts?: Map<string, number>;
+}
+
+interface EstimationCounts extends CorpusCounts {
+  entryCounts: Map<number | null, number>;
 }
 
 export const REFERENCE_WORD_COUNT = 10_000_000;
@@ -22,9 +26,14 @@ const MIN_PRIOR_WEIGHT = Number(process.env.D ?? 0.3);
 const CONTEXT_SMOOTHING_WEIGHT = Number(process.env.E ?? 2);
 /** The shares of an entry's count that its unseen spellings are assumed to have. */
 const VARIANT_SHARE = 0.002;
-const RARELY_KANA_SHARE = 0.01;
+const RARELY_KANA_SHARE = 0.03;
+const SINO_JAPANESE_KANA_SHARE = 0.004;
 const USUALLY_KANA_SHARE = 1;
-const SHORT_KANA_WEIGHTS = [0, 0.02, 0.3];
+const SHORT_KANA_WEIGHTS = [0, 0.03, 0.5];
+const KANA_PRIOR_WEIGHT = 0.3;
+const MAX_OBSERVED_RATIO_BASE = 4;
+const ENTRY_COUNT_EXPONENT = Number(process.env.F ?? 0.5);
+const NO_ENTRY_COST = 1.5;
 /** Keeps a phrase such as と云う behind the word that the user pressed. */
 const EXPRESSION_COST = 2;
 
@@ -45,7 +54,10 @@ function toCost(count: number): number {
 }
 
 /** The segmenter counts a spelling; its ruby divide that count among the readings. */
-function estimateKanjiForms(forms: LexiconForm[], { rubies, formCounts }: CorpusCounts): number[] {
+function estimateKanjiForms(
+  forms: LexiconForm[],
+  { rubies, formCounts, entryCounts }: EstimationCounts,
+): number[] {
   const formEvidence = forms.map(form =>
     getEvidenceCounts(
       rubies?.evidenceByFormId.get(form.id),
@@ -56,14 +68,19 @@ function estimateKanjiForms(forms: LexiconForm[], { rubies, formCounts }: Corpus
   const totals = CONTEXT_INDEXES.map(
     index => contradictions[index] + sumBy(formEvidence, counts => counts[index]),
   );
-  const priorTotal = sumBy(forms, form => form.priorCount);
+  const priors = forms.map(
+    form => form.priorCount * (1 + (entryCounts.get(form.entryId) ?? 0)) ** ENTRY_COUNT_EXPONENT,
+  );
+  const priorTotal = sum(priors);
   const occurrenceCount = sumBy(forms, form => formCounts?.get(form.id) ?? 0);
-  const keyCount = occurrenceCount + priorTotal + sum(formEvidence.map(sum));
+  const keyCount =
+    occurrenceCount + sumBy(forms, form => form.priorCount) + sum(formEvidence.map(sum));
   const priorWeight = MIN_PRIOR_WEIGHT + PRIOR_WEIGHT_PER_OCCURRENCE * occurrenceCount;
   return forms.map((form, formIndex) => {
     const evidence = formEvidence[formIndex];
     const share =
-      (sum(evidence) + (priorWeight * form.priorCount) / priorTotal) / (sum(totals) + priorWeight);
+      (sum(evidence) + (priorWeight * priors[formIndex]) / priorTotal) /
+      (sum(totals) + priorWeight);
     const [freeShare, afterKanjiShare, beforeKanjiShare] = CONTEXT_INDEXES.map(
       index =>
         (evidence[index] + CONTEXT_SMOOTHING_WEIGHT * share) /
@@ -76,44 +93,63 @@ function estimateKanjiForms(forms: LexiconForm[], { rubies, formCounts }: Corpus
   });
 }
 
+/** Returns the share of an entry's count in kanji that this form in kana is assumed to have. */
+function getKanaShare(form: LexiconForm, entry: LexiconEntry | undefined): number {
+  if (!entry || form.source === 'variant') {
+    return VARIANT_SHARE;
+  }
+  if (isUsuallyKana(entry)) {
+    return USUALLY_KANA_SHARE;
+  }
+  return entry.origin === 'sinoJapanese' ? SINO_JAPANESE_KANA_SHARE : RARELY_KANA_SHARE;
+}
+
 /** Kana has no ruby, so homophones divide their count by how frequent each is in kanji. */
 function estimateKanaForms(
   forms: LexiconForm[],
   { entries }: Lexicon,
-  {
-    formCounts,
-    entryCounts,
-  }: Pick<CorpusCounts, 'formCounts'> & { entryCounts: Map<number, number> },
+  { formCounts, entryCounts }: EstimationCounts,
 ): number[] {
   const weights = forms.map(form => {
-    const entry = entries.get(form.entryId ?? -1);
-    const share =
-      form.source === 'variant'
-        ? VARIANT_SHARE
-        : entry && isUsuallyKana(entry)
-          ? USUALLY_KANA_SHARE
-          : RARELY_KANA_SHARE;
+    const share = getKanaShare(form, entries.get(form.entryId ?? -1));
     const isShortWord = !form.conjugationClass && form.attachment !== 'particle';
     const lengthWeight = (isShortWord && SHORT_KANA_WEIGHTS[form.key.length]) || 1;
-    return lengthWeight * (form.priorCount + share * (entryCounts.get(form.entryId ?? -1) ?? 0));
+    return lengthWeight * (form.priorCount + share * (entryCounts.get(form.entryId) ?? 0));
   });
-  const weightTotal = sum(weights);
   const groupCount = sumBy(forms, form => formCounts?.get(form.id) ?? 0);
+  const observedRatio = formCounts ? groupCount / sum(weights) : 1;
+  // A short form that far exceeds its prior is absorbing scraps of other words.
+  const maxRatio =
+    forms[0].attachment === 'particle'
+      ? Infinity
+      : MAX_OBSERVED_RATIO_BASE ** (forms[0].key.length + 1);
   return forms.map((form, index) => {
-    const count = weights[index] * (1 + groupCount / weightTotal);
+    const count = weights[index] * (KANA_PRIOR_WEIGHT + Math.min(observedRatio, maxRatio));
     form.cost = toCost(count);
     return count;
   });
 }
 
 function adjustCost(form: LexiconForm, { entries }: Lexicon, entryCount: number): void {
-  if (form.source === 'variant' && form.key.length > 1 && !isKana(form.key)) {
+  if (isKana(form.key)) {
+    return;
+  }
+  if (form.source === 'variant' && form.key.length > 1) {
     form.cost = Math.min(form.cost, toCost(VARIANT_SHARE * entryCount));
   }
   const sense = entries.get(form.entryId ?? -1)?.senses[0];
-  if (sense?.partsOfSpeech[0] === 'expression' && !isKana(form.key)) {
+  if (!sense) {
+    form.cost += NO_ENTRY_COST;
+  } else if (sense.partsOfSpeech[0] === 'expression') {
     form.cost += EXPRESSION_COST;
   }
+}
+
+function countEntries(estimatedCounts: Map<LexiconForm, number>): Map<number | null, number> {
+  const entryCounts = new Map<number | null, number>();
+  estimatedCounts.forEach((count, form) => addCount(entryCounts, form.entryId, count));
+  entryCounts.delete(null);
+  return entryCounts;
 }
 
 /** Sets the costs of every form of the lexicon. Returns the estimated count of each form. */
@@ -122,23 +158,30 @@ export function estimateFormCosts(
   counts: CorpusCounts,
 ): Map<LexiconForm, number> {
   const estimatedCounts = new Map<LexiconForm, number>();
-  const entryCounts = new Map<number, number>();
-  const formsByScript = groupBy(lexicon.forms, form => isKana(form.key));
-  for (const forms of groupBy(formsByScript.get(false) ?? [], form => form.key).values()) {
-    estimateKanjiForms(forms, counts).forEach((count, index) => {
-      estimatedCounts.set(forms[index], count);
-      addCount(entryCounts, forms[index].entryId ?? 0, forms[index].entryId === null ? 0 : count);
-    });
+  function estimateGroups(
+    groups: Map<string, LexiconForm[]>,
+    estimate: (forms: LexiconForm[]) => number[],
+  ): void {
+    groups.forEach(forms =>
+      estimate(forms).forEach((count, index) => estimatedCounts.set(forms[index], count)),
+    );
   }
+
+  const formsByScript = groupBy(lexicon.forms, form => isKana(form.key));
+  const kanjiGroups = groupBy(formsByScript.get(false) ?? [], form => form.key);
   const kanaGroups = groupBy(
     formsByScript.get(true) ?? [],
     form => `${form.key} ${form.conjugationClass} ${form.attachment} ${form.stemReading}`,
   );
-  for (const forms of kanaGroups.values()) {
-    estimateKanaForms(forms, lexicon, { ...counts, entryCounts }).forEach((count, index) =>
-      estimatedCounts.set(forms[index], count),
-    );
-  }
-  lexicon.forms.forEach(form => adjustCost(form, lexicon, entryCounts.get(form.entryId ?? 0) ?? 0));
+  // The second round knows from the first how frequent each entry is in its other spellings.
+  estimateGroups(kanjiGroups, forms =>
+    estimateKanjiForms(forms, { ...counts, entryCounts: new Map() }),
+  );
+  const entryCounts = countEntries(estimatedCounts);
+  estimateGroups(kanjiGroups, forms => estimateKanjiForms(forms, { ...counts, entryCounts }));
+  estimateGroups(kanaGroups, forms =>
+    estimateKanaForms(forms, lexicon, { ...counts, entryCounts }),
+  );
+  lexicon.forms.forEach(form => adjustCost(form, lexicon, entryCounts.get(form.entryId) ?? 0));
   return estimatedCounts;
 }

@@ -7,6 +7,8 @@ import { getWordKey, type UnidicWord } from './unidic';
 const MIN_WORK_COUNT = 2;
 const MIN_SINGLE_WORK_RUBY_COUNT = 3;
 const MIN_DISTINCTIVE_NAME_LENGTH = 3;
+/** Old texts print a determiner without kana, so 其道 looks like a compound. */
+const DETERMINER_PATTERN = /^[其此彼我或]/;
 
 function isAttested(form: LexiconForm, evidence: RubyEvidence | undefined): boolean {
   if (!evidence) {
@@ -46,7 +48,7 @@ export function selectNameForms(
       if (key.length > 1 ? evidence : isAttested(form, evidence)) {
         return true;
       }
-      if (!counts.nameRunCounts.has(key)) {
+      if (!counts.nameRunCounts.has(key) || DETERMINER_PATTERN.test(key)) {
         return false;
       }
       const isSurname = entries

@@ -1,5 +1,10 @@
+import type { KanjiDetails } from '../../src/lib/dictionary/types';
+import { voiceFirstKana } from '../../src/lib/japanese/kana';
 import { KANJI_CHARACTERS } from '../../src/lib/japanese/scripts';
-import type { Spelling } from './stems';
+import type { Spelling, Stem } from './stems';
+
+/** The kun readings of each kanji, without okurigana. */
+export type KanjiReadings = Map<string, string[]>;
 
 /** One to three kanji runs, each with at most three okurigana. */
 const SEGMENT_SOURCE = `([${KANJI_CHARACTERS}]+)([ぁ-ゖ]{0,3})`;
@@ -26,29 +31,80 @@ function combineOptions(optionLists: string[][]): string[] {
   );
 }
 
-/** Returns the spellings with fewer okurigana: 取り扱い gives 取扱い, 取り扱 and 取扱. */
-export function listShortenedSpellings(text: string, minFinalKanaCount: number): string[] {
-  const segments = splitSegments(text);
-  const optionLists = segments.map(({ kanji, okurigana }, index) => {
-    const minKanaCount = index === segments.length - 1 ? minFinalKanaCount : 0;
-    const optionCount = Math.max(1, okurigana.length - minKanaCount + 1);
-    return Array.from(
-      { length: optionCount },
-      (_, dropCount) => kanji + okurigana.slice(dropCount),
-    );
-  });
-  return segments.length === 0 ? [] : combineOptions(optionLists).slice(1);
+/** Okurigana that come from a verb's continuative form, or that old texts often leave out. */
+const OMISSIBLE_OKURIGANA_PATTERN =
+  /^(?:[^のにがともぞ]{0,2}[いきぎしちびみりえけげせてべめれ]|[っのか]|[やら]か|かに|[らずだ])$/;
+const KANJI_PAIR_PATTERN = /^(お?)([一-鿿])([一-鿿])([ぁ-ゖ]*)$/;
+
+/** Returns how many of a segment's okurigana may be dropped from its start. */
+function countOmissibleKana(
+  { okurigana }: Segment,
+  conjugationClass: Stem['conjugationClass'],
+): number {
+  if (conjugationClass) {
+    // An ichidan or しく stem keeps its last kana, which the eye reads as part of the ending.
+    return /^(?:godan|adjective)/.test(conjugationClass)
+      ? okurigana.length
+      : Math.max(0, okurigana.length - 1);
+  }
+  return OMISSIBLE_OKURIGANA_PATTERN.test(okurigana) ? okurigana.length : 0;
 }
 
-/** Returns the spellings of a two-part compound with one part in kana: 思い出 gives おもい出, 思いで. */
-export function listPartlyKanaSpellings({ text, reading }: Spelling): string[] {
+/** Returns the spellings with fewer okurigana: 取り扱い gives 取扱い, 取り扱 and 取扱. */
+export function listShortenedSpellings({ text, conjugationClass }: Stem): string[] {
   const segments = splitSegments(text);
+  const optionLists = segments.map((segment, index) => {
+    const omissibleCount = countOmissibleKana(
+      segment,
+      index === segments.length - 1 ? conjugationClass : null,
+    );
+    return Array.from(
+      { length: omissibleCount + 1 },
+      (_, dropCount) => segment.kanji + segment.okurigana.slice(dropCount),
+    );
+  });
+  return combineOptions(optionLists).slice(1);
+}
+
+export function indexKanjiReadings(kanji: KanjiDetails[]): KanjiReadings {
+  return new Map(
+    kanji.map(({ character, kunReadings }) => [
+      character,
+      kunReadings.map(reading => reading.replace(/-|\..*/g, '')),
+    ]),
+  );
+}
+
+/** 見下ろす gives 見おろす, and 気付く gives 気づく. */
+function listKanjiPairSpellings(
+  { text, reading }: Spelling,
+  kanjiReadings: KanjiReadings,
+): string[] {
+  const [, prefix, firstKanji, secondKanji, okurigana] = KANJI_PAIR_PATTERN.exec(text) ?? [];
+  const secondPart = (kanjiReadings.get(secondKanji) ?? [])
+    .flatMap(kunReading => [kunReading, voiceFirstKana(kunReading)])
+    .map(kunReading => kunReading + okurigana)
+    .find(
+      part =>
+        part.length > 1 && part.length < reading.length - prefix.length && reading.endsWith(part),
+    );
+  return secondPart ? [prefix + firstKanji + secondPart] : [];
+}
+
+/** Returns the spellings of a two-part compound with one part in kana: 思い出す gives おもい出す, 思いだす. */
+export function listPartlyKanaSpellings(word: Spelling, kanjiReadings: KanjiReadings): string[] {
+  const segments = splitSegments(word.text);
   if (segments.length !== 2) {
-    return [];
+    return listKanjiPairSpellings(word, kanjiReadings);
   }
   const [first, second] = segments;
-  const match = new RegExp(`^(.+?${first.okurigana})(.+${second.okurigana})$`).exec(reading);
-  return match
-    ? [match[1] + second.kanji + second.okurigana, first.kanji + first.okurigana + match[2]]
-    : [];
+  const match = new RegExp(`^(.+?${first.okurigana})(.+${second.okurigana})$`).exec(word.reading);
+  if (!match) {
+    return [];
+  }
+  const [, firstReading, secondReading] = match;
+  const variants = [firstReading + second.kanji + second.okurigana];
+  return secondReading.length > 1
+    ? [...variants, first.kanji + first.okurigana + secondReading]
+    : variants;
 }

@@ -101,7 +101,7 @@ function setOrigin(entry: LexiconEntry, { origin, sourceWord }: UnidicWord): voi
 }
 
 function createUnlistedForms(word: UnidicWord): LexiconForm[] {
-  if (word.isInflected || word.spelling.length < 2 || !isKanji(word.spelling[0])) {
+  if (word.isInflected || word.spelling.length < 2 || !isKanji(word.spelling.slice(0, 2))) {
     return [];
   }
   const { spelling, reading } = word;

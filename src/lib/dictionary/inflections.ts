@@ -39,6 +39,7 @@ type TailPrefix = Omit<InflectedTail, 'isComplete'>;
 const MAX_AUXILIARY_COUNT = 6;
 const INCOMPLETE_COST = 10;
 const MODERN_PROSE_CLASSICAL_FORM_COST = 2.5;
+const NOMINAL_CONTINUATIVE_COST = 2;
 const MID_CLAUSE_TERMINAL_COST = 2.5;
 
 /** The cost of ending in each form that can end a word, and the inflection that names the form. */
@@ -47,7 +48,7 @@ const FINAL_FORMS: Partial<Record<BaseForm, [cost: number, id?: InflectionId]>> 
   teForm: [0],
   terminal: [0.7],
   adverbial: [1, 'continuative'],
-  continuative: [2.2, 'continuative'],
+  continuative: [1.8, 'continuative'],
   auxiliaryContinuative: [7, 'continuative'],
   classicalTerminal: [0.5, 'classicalTerminal'],
   classicalAttributive: [1, 'classicalAttributive'],
@@ -118,7 +119,11 @@ function listTransitions(state: State): Transition[] {
     : listAuxiliaryTransitions(state as BaseForm);
 }
 
-function getStyleCost(text: AnalysisText, baseForm: BaseForm, end: number): number {
+function getContextCost(text: AnalysisText, baseForm: BaseForm, end: number): number {
+  if (baseForm === 'continuative') {
+    // Before a particle, the same spelling is usually a noun.
+    return 'のはをがでと'.includes(text.keyText[end]) ? NOMINAL_CONTINUATIVE_COST : 0;
+  }
   if (baseForm !== 'classicalTerminal' && baseForm !== 'classicalAttributive') {
     return 0;
   }
@@ -137,7 +142,7 @@ function finishTail(text: AnalysisText, prefix: TailPrefix, baseForm: BaseForm):
     end: prefix.end,
     reading: prefix.reading,
     inflections: isFormNamed ? [...prefix.inflections, { id, auxiliary: '' }] : prefix.inflections,
-    cost: prefix.cost + cost + getStyleCost(text, baseForm, prefix.end),
+    cost: prefix.cost + cost + getContextCost(text, baseForm, prefix.end),
     isComplete: finalForm !== undefined,
   };
 }

@@ -1,4 +1,5 @@
 import type { TextRange } from '../document/types';
+import { expandLongRepeatMarks } from '../japanese/repeatMarks';
 import { isSeparatorAt, type AnalysisText } from './analysisText';
 import { agreesWithRuby, hasEntry, type Match } from './match';
 import { matchReadings } from './matchReadings';
@@ -10,6 +11,7 @@ import type { Dictionary, Ruby } from './types';
 
 /** How far a word found by its reading ranks behind one that is spelled as printed. */
 const READING_MATCH_MARGIN = 1;
+const REPETITION_COST = 8;
 
 function coversRange(outer: TextRange, inner: TextRange): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
@@ -31,6 +33,21 @@ function rankBehind(matches: Match[], leaders: Match[]): Match[] {
       ? match
       : { ...match, cost: Math.max(match.cost, Math.min(...leaderCosts) + READING_MATCH_MARGIN) };
   });
+}
+
+/** Extends each match over a くの字点 that follows it, for a repetition that is no word of its own. */
+function listRepeatedMatches(text: AnalysisText, matches: Match[]): Match[] {
+  return matches
+    .filter(match => text.text[match.end + 1] === '〵')
+    .map(match => ({
+      ...match,
+      end: match.end + 2,
+      surfaceReading: expandLongRepeatMarks(
+        match.surfaceReading + text.text.slice(match.end, match.end + 2),
+        Infinity,
+      ),
+      cost: match.cost + REPETITION_COST,
+    }));
 }
 
 /**
@@ -62,7 +79,8 @@ export async function buildLattice(
       readingMatches.push(...rankBehind(await matchReadings(dictionary, text, ruby), explanations));
     }
   }
-  return [...spelledMatches, ...readingMatches, ...unknownMatches].sort(
+  const matches = [...spelledMatches, ...readingMatches];
+  return [...matches, ...listRepeatedMatches(text, matches), ...unknownMatches].sort(
     (left, right) => left.start - right.start,
   );
 }

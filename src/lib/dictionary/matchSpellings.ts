@@ -11,7 +11,7 @@ import type { ConjugationClass } from './conjugations';
 import { findInflectedTails, type InflectedTail } from './inflections';
 import type { Match } from './match';
 import type { StemQuery } from './stemQueries';
-import type { Dictionary, WordForm } from './types';
+import type { Attachment, Dictionary, WordForm } from './types';
 
 interface MatchOptions {
   /** A form of a key in kana is ignored if it costs this much more than the key's first. */
@@ -24,37 +24,47 @@ type FindTails = (stemEnd: number, form: WordForm) => InflectedTail[];
 const DEFAULT_MAX_KANA_COST_RANGE = 11;
 const DETACHED_COST = 5;
 const COUNTED_BONUS = 2;
-const SCRIPT_MISMATCH_COST = 3.5;
+const SCRIPT_MISMATCH_COST = 4.5;
 const KANA_SIZE_MISMATCH_COST = 7;
 const SPLIT_KATAKANA_COST = 4;
-const NUMERAL_PATTERN = /[0-9０-９〇一二三四五六七八九十百千万萬廿何幾数數]/;
+const NUMERAL_PATTERN = /[0-9０-９〇一二三四五六七八九十百千万廿何幾数]/;
 const SMALL_KANA_PATTERN = /[ゃゅょっャュョッ]/;
 const NON_INITIAL_CHARACTERS = '々ゃゅょャュョッーぁぃぅぇぉァィゥェォ';
 const CLOSING_BRACKETS = '」』）〕】';
 const FIRST_KATAKANA = 'ァ';
 
-function getAttachmentCost(text: AnalysisText, { start, end }: StemQuery, form: WordForm): number {
-  const previousCharacter = text.text[start - 1] ?? '';
-  switch (form.attachment) {
+function isHiraganaAt(text: AnalysisText, index: number): boolean {
+  return text.scriptCodes[index] === SCRIPT_CODES.hiragana;
+}
+
+/** True if the neighbouring characters could be the word on which a form depends. */
+function isAttached(
+  text: AnalysisText,
+  { start, end }: StemQuery,
+  attachment: Attachment,
+): boolean {
+  switch (attachment) {
     case 'particle':
-      return isSeparatorAt(text, start - 1) && !CLOSING_BRACKETS.includes(previousCharacter || ' ')
-        ? DETACHED_COST
-        : 0;
+      return !isSeparatorAt(text, start - 1) || CLOSING_BRACKETS.includes(text.text[start - 1]);
     case 'prefix':
-      return isKanjiAt(text, end) ||
-        (form.stemReading.length <= 2 && !isSeparatorAt(text, end) && !isKanjiAt(text, start))
-        ? 0
-        : DETACHED_COST;
+      return isKanjiAt(text, end) || (isHiraganaAt(text, start) && !isSeparatorAt(text, end));
     case 'suffix':
-      return isSeparatorAt(text, start - 1) ||
-        (isKanjiAt(text, start) && text.scriptCodes[start - 1] === SCRIPT_CODES.hiragana)
-        ? DETACHED_COST
-        : 0;
     case 'counter':
-      return NUMERAL_PATTERN.test(previousCharacter) ? -COUNTED_BONUS : DETACHED_COST;
-    default:
-      return 0;
+      return (
+        !isSeparatorAt(text, start - 1) &&
+        !(isKanjiAt(text, start) && isHiraganaAt(text, start - 1))
+      );
   }
+}
+
+function getAttachmentCost(text: AnalysisText, query: StemQuery, { attachment }: WordForm): number {
+  if (attachment === 'counter' && NUMERAL_PATTERN.test(text.keyText[query.start - 1] ?? '')) {
+    return -COUNTED_BONUS;
+  }
+  if (!attachment || isAttached(text, query, attachment)) {
+    return attachment === 'counter' ? COUNTED_BONUS : 0;
+  }
+  return DETACHED_COST;
 }
 
 /** Keys fold script and kana size; this restores the evidence that they give. */

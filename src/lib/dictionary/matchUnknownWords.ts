@@ -47,10 +47,8 @@ function getRunEnd({ scriptCodes }: AnalysisText, start: number): number {
 export function matchUnknownWords(text: AnalysisText): Match[] {
   const matches: Match[] = [];
   function addMatch(start: number, end: number, cost: number): void {
-    const splitCost = getSplitRubyCost(text, { start, end });
-    matches.push(
-      createUnknownMatch({ start, end }, cost + splitCost + getBoundaryCost(text, start)),
-    );
+    const match = createUnknownMatch({ start, end }, cost + getBoundaryCost(text, start));
+    matches.push({ ...match, cost: match.cost + getSplitRubyCost(text, match) });
   }
 
   for (let start = 0; start < text.text.length; start = getCharacterEnd(text, start)) {

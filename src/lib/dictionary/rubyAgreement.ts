@@ -1,6 +1,6 @@
 import type { TextRange } from '../document/types';
 import { getPronunciationKey } from '../japanese/historicalKana';
-import { devoiceFirstKana } from '../japanese/kana';
+import { devoiceFirstKana, voiceFirstKana } from '../japanese/kana';
 import { isKana } from '../japanese/scripts';
 import type { AnalysisText } from './analysisText';
 import type { Match, RubyAgreement } from './match';
@@ -12,8 +12,11 @@ const AGREEMENT_COSTS: Record<RubyAgreement, number> = {
   voiced: 1.5,
   different: 9,
 };
-/** The cost of a word boundary inside a ruby base, on each side of the boundary. */
-const SPLIT_RUBY_COST = 5;
+/** The costs of a word that covers only part of a ruby's base. */
+const HEARD_PART_COST = 1.5;
+const UNHEARD_PART_COST = 8;
+/** Any kanji serves as the wildcard of compareReadings. */
+const ANY_KANA = '々';
 const NON_KANA_RUN_PATTERN = /[^ぁ-ゖゝゞァ-ヺーヽヾ〳〴〵]+/;
 const MAX_CACHED_KEY_COUNT = 5000;
 
@@ -69,13 +72,42 @@ export function compareReadings(printedText: string, reading: string): RubyAgree
     : 'different';
 }
 
-export function getSplitRubyCost(text: AnalysisText, { start, end }: TextRange): number {
-  let cost = 0;
-  for (const ruby of text.rubies) {
-    cost += ruby.start < start && start < ruby.end ? SPLIT_RUBY_COST : 0;
-    cost += ruby.start < end && end < ruby.end ? SPLIT_RUBY_COST : 0;
+/** True if partReading, voiced or not, is heard where position says in wholeReading. */
+export function containsReading(
+  wholeReading: string,
+  partReading: string,
+  position: { hasTextBefore: boolean; hasTextAfter: boolean },
+): boolean {
+  const before = position.hasTextBefore ? ANY_KANA : '';
+  const after = position.hasTextAfter ? ANY_KANA : '';
+  return [partReading, voiceFirstKana(partReading)].some(
+    reading => compareReadings(before + reading + after, wholeReading) !== 'different',
+  );
+}
+
+function findSplitRubies({ rubies }: AnalysisText, { start, end }: TextRange): Ruby[] {
+  return rubies.filter(
+    ruby => ruby.start < end && start < ruby.end && (ruby.start < start || end < ruby.end),
+  );
+}
+
+export function splitsRuby(text: AnalysisText, range: TextRange): boolean {
+  return findSplitRubies(text, range).length > 0;
+}
+
+/** One ruby may span several words, as in 見給《みたま》へ; each must then be heard in it. */
+export function getSplitRubyCost(text: AnalysisText, match: Match): number {
+  const splitRubies = findSplitRubies(text, match);
+  if (splitRubies.length === 0) {
+    return 0;
   }
-  return cost;
+  const start = Math.min(match.start, splitRubies[0].start);
+  const end = Math.max(match.end, ...splitRubies.map(ruby => ruby.end));
+  const wholeReading = substituteRubies(text, { start, end });
+  const position = { hasTextBefore: start < match.start, hasTextAfter: match.end < end };
+  const isHeard =
+    match.form !== null && containsReading(wholeReading, match.surfaceReading, position);
+  return isHeard ? HEARD_PART_COST : UNHEARD_PART_COST;
 }
 
 /** Adds the evidence of the text's rubies to the cost of a match. */
@@ -83,10 +115,9 @@ export function applyRubies(text: AnalysisText, match: Match): Match {
   if (!text.rubies.some(ruby => ruby.start < match.end && match.start < ruby.end)) {
     return match;
   }
-  const rubyAgreement =
-    findRubiesInside(text, match).length === 0
-      ? 'absent'
-      : compareReadings(substituteRubies(text, match), match.surfaceReading);
-  const cost = match.cost + AGREEMENT_COSTS[rubyAgreement] + getSplitRubyCost(text, match);
-  return { ...match, rubyAgreement, cost };
+  if (splitsRuby(text, match)) {
+    return { ...match, cost: match.cost + getSplitRubyCost(text, match) };
+  }
+  const rubyAgreement = compareReadings(substituteRubies(text, match), match.surfaceReading);
+  return { ...match, rubyAgreement, cost: match.cost + AGREEMENT_COSTS[rubyAgreement] };
 }

@@ -23,7 +23,8 @@ const MAX_RARE_COMMON_FREQUENCY = 2;
 const MIN_KANA_WORD_LENGTH = 4;
 const MAX_GLOSS_LENGTHS: Record<GlossLanguage, number> = { en: 22, ja: 6 };
 
-function shortenEnglishGloss(gloss: string): string {
+/** Removes the notes and the leading article or "to" of an English gloss. */
+export function stripGloss(gloss: string): string {
   return gloss
     .replace(/\((?:[^()]|\([^()]*\))*\)/g, '')
     .replace(/^\s*(?:to be|to|an?|the) /, '')
@@ -36,7 +37,7 @@ export function getShortGloss(sense: Sense, language: GlossLanguage): string | n
   const glosses =
     language === 'ja'
       ? [...sense.synonyms, ...sense.broaderTerms].map(({ text }) => text)
-      : sense.glosses.map(shortenEnglishGloss);
+      : sense.glosses.map(stripGloss);
   return glosses.find(gloss => gloss !== '' && gloss.length <= MAX_GLOSS_LENGTHS[language]) ?? null;
 }
 

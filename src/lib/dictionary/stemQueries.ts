@@ -1,7 +1,13 @@
 import { applySoundChanges, foldKana } from '../japanese/historicalKana';
 import { devoiceFirstKana } from '../japanese/kana';
 import { expandLongRepeatMarks } from '../japanese/repeatMarks';
-import { isKanaAt, isKanjiAt, isSeparatorAt, type AnalysisText } from './analysisText';
+import {
+  SCRIPT_CODES,
+  isKanaAt,
+  isKanjiAt,
+  isSeparatorAt,
+  type AnalysisText,
+} from './analysisText';
 
 /** A range of the text, and one key under which the dictionary may hold it as a stem. */
 export interface StemQuery {
@@ -19,6 +25,8 @@ const HISTORICAL_KANA_COST = 0.5;
 const MODERN_PROSE_HISTORICAL_KANA_COST = 3;
 /** を after a word is nearly always the particle, not the start of をとこ. */
 const INITIAL_WO_COST = 4;
+/** Likewise は at the end of a word, as in さは. */
+const FINAL_HA_COST = 1.5;
 const VOICING_COST = 4.5;
 const SOUND_CHANGE_PATTERN = /.[はひふへほ]|を|[くぐ]わ|[^おこごそぞとどのほぼぽもよろゆ]う/;
 
@@ -43,6 +51,9 @@ export function listStemQueries(
 ): StemQuery[] {
   const queries: StemQuery[] = [];
   const { keyText } = text;
+  if (text.scriptCodes[start] === SCRIPT_CODES.repeatMark) {
+    return queries;
+  }
   const historicalKanaCost = getHistoricalKanaCost(text, start);
   const mayBeVoiced =
     isKanjiAt(text, start - 1) &&
@@ -60,7 +71,7 @@ export function listStemQueries(
         start,
         end,
         key: modernKey,
-        cost: historicalKanaCost,
+        cost: historicalKanaCost + (key.endsWith('は') ? FINAL_HA_COST : 0),
         respelling: 'historicalKana',
       });
     }

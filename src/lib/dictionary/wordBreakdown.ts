@@ -1,11 +1,10 @@
-import { voiceFirstKana } from '../japanese/kana';
 import { modernizeKanji } from '../japanese/oldKanji';
 import { containsKanji, isKanji } from '../japanese/scripts';
 import { createAnalysisText, detectProseStyle } from './analysisText';
 import { createWords } from './createWords';
 import { buildLattice, findBestPath } from './lattice';
 import { hasEntry, type Match } from './match';
-import { compareReadings } from './rubyAgreement';
+import { containsReading } from './rubyAgreement';
 import type { Dictionary, KanjiDetails, Word } from './types';
 
 export interface WordBreakdown {
@@ -18,13 +17,9 @@ export interface WordBreakdown {
 const UNHEARD_PART_COST = 8;
 const MIN_KANA_PART_LENGTH = 3;
 
-function isHeardInWord(part: Match, wordLength: number, wordReading: string): boolean {
-  // compareReadings lets a kanji stand for any kana.
-  const pattern =
-    (part.start > 0 ? '々' : '') + part.surfaceReading + (part.end < wordLength ? '々' : '');
-  return [pattern, pattern.replace(part.surfaceReading, voiceFirstKana)].some(
-    candidate => compareReadings(candidate, wordReading) !== 'different',
-  );
+function isHeardInWord(part: Match, { headword, reading }: Word): boolean {
+  const position = { hasTextBefore: part.start > 0, hasTextAfter: part.end < headword.length };
+  return reading === '' || containsReading(reading, part.surfaceReading, position);
 }
 
 async function findParts(dictionary: Dictionary, word: Word): Promise<Word[]> {
@@ -33,9 +28,7 @@ async function findParts(dictionary: Dictionary, word: Word): Promise<Word[]> {
   const lattice = (await buildLattice(dictionary, text))
     .filter(match => match.end - match.start < length && (hasEntry(match) || !match.form))
     .map(match =>
-      !word.reading || isHeardInWord(match, length, word.reading)
-        ? match
-        : { ...match, cost: match.cost + UNHEARD_PART_COST },
+      isHeardInWord(match, word) ? match : { ...match, cost: match.cost + UNHEARD_PART_COST },
     );
   const parts = await createWords(dictionary, text, findBestPath(text, lattice));
   // Scraps of kana match some word by chance.
