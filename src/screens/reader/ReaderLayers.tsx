@@ -1,3 +1,4 @@
+import { LookupLayer } from '../lookup/LookupLayer';
 import { AnnotationSheet } from './annotations/AnnotationSheet';
 import { ContentsSheet } from './contents/ContentsSheet';
 import { SearchSheet } from './search/SearchSheet';
@@ -13,6 +14,7 @@ export function ReaderLayers() {
       <TypeSettingsSheet />
       <HighlightSheet />
       <AnnotationSheet />
+      <LookupLayer />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { Page } from '../../../lib/typesetting/types';
 import { usePalette } from '../../../theme/ThemeScope';
+import { PageGlosses } from '../../lookup/PageGlosses';
 import { PageText } from '../page/PageText';
 import { useReader } from '../ReaderContext';
 import { PageTints } from './PageTints';
@@ -19,6 +20,7 @@ function TextPageView({ page }: { page: Page }) {
         mutedColor={palette.foregroundSubtle}
         getFigureUri={storedWork.getFigureUri}
       />
+      <PageGlosses page={page} />
       <RunningHead page={page} />
       <RunningFoot page={page} />
     </>

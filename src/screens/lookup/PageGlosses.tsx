@@ -1,0 +1,20 @@
+import type { OverlayText, Page } from '../../lib/typesetting/types';
+import { usePalette } from '../../theme/ThemeScope';
+import { PageOverlays } from '../reader/page/PageOverlays';
+import { useRubyGlosses } from './useRubyGlosses';
+
+const NO_READINGS: OverlayText[] = [];
+
+export function PageGlosses({ page }: { page: Page }) {
+  const palette = usePalette();
+  const glosses = useRubyGlosses(page);
+  return (
+    <PageOverlays
+      page={page}
+      glosses={glosses}
+      readings={NO_READINGS}
+      glossColor={palette.foregroundSubtle}
+      readingColor={palette.accent}
+    />
+  );
+}

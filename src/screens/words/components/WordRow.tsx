@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Hairline } from '../../../components/Hairline';
+import { LineIcon } from '../../../components/LineIcon';
+import { SwipeRow, type RowAction } from '../../../components/SwipeRow';
+import { Typography } from '../../../components/Typography';
+import { useStrings } from '../../../hooks/useStrings';
+import { commonStrings } from '../../../i18n/common';
+import { wordsStrings } from '../../../i18n/words';
+import type { SavedWord } from '../../../lib/words/types';
+import { WordLines } from '../../lookup/components/WordLines';
+import { useDeleteWord } from '../useDeleteWord';
+
+function WordRowView({ word, isReadOnly }: { word: SavedWord; isReadOnly: boolean }) {
+  const navigation = useNavigation();
+  const strings = useStrings(wordsStrings);
+  const deleteWord = useDeleteWord();
+  const deleteAction: RowAction = {
+    label: useStrings(commonStrings).delete,
+    icon: 'trash',
+    isDestructive: true,
+    onPress: () => deleteWord(word),
+  };
+  const counts = strings.formatCounts(word);
+  return (
+    <>
+      {/* The key closes an open swipe when the list recycles this row. */}
+      <SwipeRow
+        key={word.id}
+        actions={isReadOnly ? [] : [deleteAction]}
+        onPress={() => navigation.navigate('WordDetail', { wordId: word.id })}
+      >
+        <View className="flex-row items-center gap-3 px-gutter py-2.5">
+          <WordLines word={word}>
+            <Typography variant="caption" color="foregroundSubtle">
+              {isReadOnly ? `${counts} · ${strings.readOnly}` : counts}
+            </Typography>
+          </WordLines>
+          <LineIcon name="chevronRight" size="medium" color="foregroundSubtle" />
+        </View>
+      </SwipeRow>
+      <Hairline />
+    </>
+  );
+}
+
+export const WordRow = memo(WordRowView);
