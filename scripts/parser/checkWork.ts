@@ -3,8 +3,9 @@ import { getAnnotations, getParagraphEnd } from '../../src/lib/document/document
 import type { Paragraph, WorkDocument } from '../../src/lib/document/types';
 
 // These patterns repeat none of the parser's code, so that they can find its faults.
-const LEGEND_PATTERN = /^(?:-{10,}\s*\n|[［【].*について[］】])(?:.*\n){1,80}?[-=]{10,}\s*$/m;
-const LEGEND_SEARCH_LENGTH = 400;
+const LEGEND_PATTERN =
+  /^(?:[［【].*(?:表記|記号).*[］】]|《》：|［＃］：)(?:.*\n){1,80}?[-=]{8,}\s*$/m;
+const LEGEND_SEARCH_LENGTH = 2_000;
 const INNERMOST_ANNOTATION_PATTERN = /※?［[^［］\n]*］/g;
 const RUBY_PATTERN = /《[^《》\n]*》/g;
 const NON_JAPANESE_PATTERN = /[^ぁ-んァ-ン一-龠]+/g;
@@ -12,9 +13,7 @@ const GAIJI_CODE_PATTERN = /、(?:第[34]水準[12]-\d+-\d+|U\+[0-9A-F]{4,5})(?=
 
 function removeLegend(source: string): string {
   const match = LEGEND_PATTERN.exec(source);
-  const isLegend =
-    match && match.index < LEGEND_SEARCH_LENGTH && /について|［＃］|《》/.test(match[0]);
-  return isLegend ? source.replace(match[0], '') : source;
+  return match && match.index < LEGEND_SEARCH_LENGTH ? source.replace(match[0], '') : source;
 }
 
 function removeMarkup(source: string): string {

@@ -17,6 +17,7 @@ export class DocumentBuilder {
   private hasPageBreak = false;
   private isPageCentred = false;
   private lastBox: { block: OpenRange; style: ParagraphStyle } | null = null;
+  private lastHeadingBlock: OpenRange | undefined;
   private bodyEnd = 0;
 
   addLine(line: string): void {
@@ -64,7 +65,7 @@ export class DocumentBuilder {
     this.isPageCentred = false;
   }
 
-  private addParagraph({ paragraph, layout, boxedBlock, continuesHeading }: ParsedLine): void {
+  private addParagraph({ paragraph, layout, boxedBlock, headingBlock }: ParsedLine): void {
     const style: ParagraphStyle = {};
     for (const name of ['firstLineIndent', 'wrappedLineIndent', 'maxLineLength'] as const) {
       if (layout[name]) {
@@ -82,7 +83,7 @@ export class DocumentBuilder {
     }
     this.hasPageBreak = false;
     this.paragraphs.push(Object.keys(style).length > 0 ? { ...paragraph, style } : paragraph);
-    this.addHeadings(paragraph, continuesHeading);
+    this.addHeadings(paragraph, headingBlock);
   }
 
   private extendBox(block: OpenRange, style: ParagraphStyle): void {
@@ -96,7 +97,7 @@ export class DocumentBuilder {
     this.lastBox = { block, style };
   }
 
-  private addHeadings(paragraph: Paragraph, continuesHeading: boolean): void {
+  private addHeadings(paragraph: Paragraph, headingBlock: OpenRange | undefined): void {
     for (const annotation of paragraph.annotations) {
       if (annotation.kind !== 'heading') {
         continue;
@@ -106,11 +107,12 @@ export class DocumentBuilder {
         .replaceAll(FIGURE_PLACEHOLDER, '')
         .trim();
       const lastHeading = this.headings[this.headings.length - 1];
-      if (continuesHeading && lastHeading) {
+      if (headingBlock && headingBlock === this.lastHeadingBlock) {
         lastHeading.text = `${lastHeading.text}\u3000${text}`.trim();
       } else {
         this.headings.push({ offset: annotation.start, level: annotation.level, text });
       }
+      this.lastHeadingBlock = headingBlock;
     }
   }
 }

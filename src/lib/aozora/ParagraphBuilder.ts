@@ -33,6 +33,7 @@ export class ParagraphBuilder {
   private readonly backReferences: BackReference[] = [];
   private explicitBaseStart: number | null = null;
   private lastRubyEnd: number;
+  private previousRubyEnd: number;
   /** The last two distinct offsets of annotations, which an implicit ruby base does not cross. */
   private lastBoundary = 0;
   private previousBoundary = 0;
@@ -40,6 +41,7 @@ export class ParagraphBuilder {
   constructor(readonly start: number) {
     this.offset = start;
     this.lastRubyEnd = start;
+    this.previousRubyEnd = start;
   }
 
   appendText(text: string): void {
@@ -87,7 +89,20 @@ export class ParagraphBuilder {
     if (isImplicit) {
       this.implicitRubies.push(ruby);
     }
+    this.previousRubyEnd = this.lastRubyEnd;
     this.lastRubyEnd = end;
+    return true;
+  }
+
+  /** Returns false unless a ruby without ｜ ends at the current offset and baseLength fits. */
+  setRubyBaseLength(baseLength: number): boolean {
+    const ruby = this.implicitRubies[this.implicitRubies.length - 1];
+    const start = this.offset - baseLength;
+    if (ruby?.end !== this.offset || baseLength === 0 || start < this.previousRubyEnd) {
+      return false;
+    }
+    ruby.start = start;
+    this.implicitRubies.pop();
     return true;
   }
 

@@ -59,8 +59,8 @@ export class RangeStack {
     return this.ranges.filter(range => hasKey(range, key)).pop();
   }
 
-  findBoxedBlock(): OpenRange | undefined {
-    return this.ranges.find(range => range.isBlock && hasKey(range, 'box'));
+  findBlock(key: string): OpenRange | undefined {
+    return this.ranges.find(range => range.isBlock && hasKey(range, key));
   }
 
   /** Merges the paragraph styles of the block ranges, or of the others. */

@@ -33,7 +33,6 @@ function findCharacterBoundary(bytes: Uint8Array, start: number, end: number): n
 }
 
 function* decodeInSteps(bytes: Uint8Array): Task<string> {
-  assertWithinLimit('textByteCount', bytes.length);
   const pieces: string[] = [];
   for (let start = 0; start < bytes.length;) {
     const stepEnd = start + STEP_BYTE_COUNT;
@@ -45,9 +44,16 @@ function* decodeInSteps(bytes: Uint8Array): Task<string> {
   return pieces.join('');
 }
 
+function selectEntry(name: string, byteCount: number): boolean {
+  if (TEXT_NAME_PATTERN.test(name)) {
+    assertWithinLimit('textByteCount', byteCount);
+  }
+  return ENTRY_NAME_PATTERN.test(name);
+}
+
 /** The interruptible form of decodeWorkFile. */
 export function* createDecodeTask(zipBytes: Uint8Array): Task<DecodedWorkFile> {
-  const entries = yield* scaleTask(unzipEntries(zipBytes, ENTRY_NAME_PATTERN), 0, 0.5);
+  const entries = yield* scaleTask(unzipEntries(zipBytes, selectEntry), 0, 0.5);
   const textEntry = entries.find(entry => TEXT_NAME_PATTERN.test(entry.name));
   if (!textEntry?.bytes.length) {
     throw new Error('The zip file has no .txt entry with content');

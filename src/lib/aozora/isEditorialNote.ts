@@ -1,6 +1,6 @@
 const NOTE_PATTERNS = [
   // A comparison with the source edition or another one.
-  /底本|初出|初版|親本|原文|原本|版では|版の注|全集|文庫|書き下し文では|では「/,
+  /底本|初出|初版|親本|原文|原本|版(?:では|は|の注)|全集|文庫|書き下し文では|では「/,
   // A doubt or a correction.
   /ママ|まま|誤[記植りか訳]|脱[字落]|欠[字落]|伏せ?字|不鮮明|判読|正しくは|本文はありません/,
   // A note by the inputter, the editor or the author.
@@ -8,7 +8,7 @@ const NOTE_PATTERNS = [
   // The extent or the form of a ruby.
   /^ルビ[はの「]|」にルビ/,
   // A glyph that the character set lacks.
-  /付き」?(?:。|$)|アクサン|アクセント|ウムラウト|帯気|長音記号|合字|\d-(?:[上中下]段?-)?\d+$/,
+  /付き」?(?:。|$)|アクサン|アクセント|ウムラウト|帯気|長音記号|合字|」は「[^「」]+」の「[^「」]+」$|」の中に「|\d-(?:[上中下]段?-)?\d+$/,
   // A figure that the file omits.
   /^(?:図|カット|挿絵|写真|楽譜)|入る。?$|省略|」略$|の図$/,
   // An arrangement of the printed page.

@@ -13,6 +13,8 @@ export interface Target {
 export type Command =
   | { type: 'styleTarget'; target: Target; style: AnnotationStyle }
   | { type: 'replaceTarget'; target: Target; replacement: string }
+  /** Corrects the extent of the ruby that ends at the current offset. */
+  | { type: 'setRubyBase'; baseLength: number }
   /** An annotation with an empty range at the current offset. */
   | { type: 'insertMark'; style: AnnotationStyle }
   | { type: 'insertFigure'; style: AnnotationStyle }
@@ -24,15 +26,18 @@ export type Command =
 
 type AnnotationParser = (content: string) => Command[] | null;
 
-const ORDER_MARK_PATTERN = /^(?:[一二三四五六七八九十上中下甲乙丙丁天地人]レ?|レ)$/;
+const ORDER_MARK_PATTERN = /^(?:[一二三四五六七八九十上中下甲乙丙丁天地人][レ一二]?|レ)$/;
 const OKURIGANA_PATTERN = /^（([^（）]+)）$/;
-const FIGURE_PATTERN = /（([\w-]+\.png)(?:、横(\d+)×縦(\d+))?）入る。?$/;
+const FIGURE_PATTERN = /（([\w-]+\.png)(?:、横(\d*)×縦(\d*))?）入る。?$/;
 const PAGE_BREAK_PATTERN = /^改(?:ページ|頁|丁|段|見開き右?)(?:、(.+))?$/;
 const SIDE_TEXT_PATTERN = /^「(.+)」(に|の左に)(?:「(.+)」|(ママ))の?(ルビ|注記|傍記)$/;
 const SIDE_TEXT_END_PATTERN = /^(左に)?「(.+)」の(ルビ|注記)付き終わり$/;
+const RUBY_BASE_PATTERN = /^ルビは「([^「」]+)」に(?:かかる|付く)$/;
 const TARGET_PATTERN = /^「(.+)」(?:の部分)?(?:[はに]|まで|の(?=左に))?([^「」]+)」?$/;
+const UNQUOTED_TARGET_PATTERN = /^(（[^（）]+）)は([^「」]+)$/;
+const CLAUSE_SEPARATOR_PATTERN = /、(?=「)/;
 const TARGET_SPAN_PATTERN = /^(.+)」(?:〜|から)「(.+)$/;
-const TARGET_PART_PATTERN = /^.+」の「(.+)$/;
+const TARGET_PART_PATTERN = /^.+」内?の「(.+)$/;
 const BLOCK_START_PATTERN = /^(?:ここから|ここより|これより)、?/;
 const RANGE_END_PATTERN = /(?:終わり|終り|おわり|ここまで)」?$/;
 const RANGE_WORD_PATTERN =
@@ -102,8 +107,13 @@ const parseSideText: AnnotationParser = content => {
   return [{ type: 'closeRange', keys: [name], style }];
 };
 
+const parseRubyBase: AnnotationParser = content => {
+  const match = RUBY_BASE_PATTERN.exec(content);
+  return match && [{ type: 'setRubyBase', baseLength: getPlainText(match[1]).length }];
+};
+
 const parseBackReference: AnnotationParser = content => {
-  const match = TARGET_PATTERN.exec(content);
+  const match = TARGET_PATTERN.exec(content) ?? UNQUOTED_TARGET_PATTERN.exec(content);
   if (!match) {
     return null;
   }
@@ -115,8 +125,15 @@ const parseBackReference: AnnotationParser = content => {
   if (commands.length > 0) {
     return isComplete ? commands : [...commands, createNote(content)];
   }
-  const replacement = isEditorialNote(match[2]) ? null : resolveGaiji(match[2]);
+  const replacement = content.includes('底本') ? null : resolveGaiji(match[2]);
   return replacement ? [{ type: 'replaceTarget', target, replacement }] : null;
+};
+
+/** Reads 「Ａ１」は縦中横、「１」は下付き小文字 as two back references. */
+const parseClauses: AnnotationParser = content => {
+  const clauses = content.split(CLAUSE_SEPARATOR_PATTERN);
+  const commands = clauses.length > 1 ? clauses.map(parseBackReference) : [null];
+  return commands.every(clauseCommands => clauseCommands !== null) ? commands.flat() : null;
 };
 
 const parseRangeMarker: AnnotationParser = content => {
@@ -140,6 +157,8 @@ const PARSERS = [
   parseFigure,
   parseBreak,
   parseSideText,
+  parseRubyBase,
+  parseClauses,
   parseBackReference,
   parseRangeMarker,
   parseEditorialNote,

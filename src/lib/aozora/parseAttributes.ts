@@ -90,7 +90,7 @@ const RULES: Rule[] = [
     '(?:下げて)?(?:地から|地より|文末より|行末より|行末から)?N字(?:上げ|上がり|あげ|あき|アキ|空き)(?:て|揃え)?',
     ([, count]) => createStyle({ kind: 'alignBottom', inset: parseNumber(count) }),
   ],
-  ['(?:下げて)?地付[きけ]|下揃え', () => createStyle({ kind: 'alignBottom', inset: 0 })],
+  ['(?:下げて)?地付[きけ]|下揃え|地寄せ', () => createStyle({ kind: 'alignBottom', inset: 0 })],
   ['N字詰め?', ([, count]) => ({ key: 'width', layout: { maxLineLength: parseNumber(count) } })],
   ['(同行|窓)?([大中小])?見出し?', ([, prefix, size]) => createHeading(prefix, size)],
   [

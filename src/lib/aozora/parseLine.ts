@@ -11,8 +11,7 @@ export interface ParsedLine {
   paragraph: Paragraph;
   layout: ParagraphStyle;
   boxedBlock?: OpenRange;
-  /** A heading block that an earlier line began. */
-  continuesHeading: boolean;
+  headingBlock?: OpenRange;
   hasMarker: boolean;
   pageBreak?: 'before' | 'after';
 }
@@ -28,7 +27,6 @@ class LineParser {
   private readonly rangeStack: RangeStack;
   private readonly line: Omit<ParsedLine, 'paragraph'> = {
     layout: {},
-    continuesHeading: false,
     hasMarker: false,
   };
 
@@ -59,7 +57,9 @@ class LineParser {
     const { builder, rangeStack, line } = this;
     if (rangeStack.ranges.length > 0) {
       Object.assign(line.layout, rangeStack.getLayout(false));
-      for (const range of rangeStack.closeLineRanges()) {
+      // A marker that is alone on its line applies to the next line.
+      const isMarkerOnly = line.hasMarker && builder.offset === builder.start;
+      for (const range of isMarkerOnly ? [] : rangeStack.closeLineRanges()) {
         // Older files put a marker such as 地付き after the text that it applies to.
         this.annotateRange(range.start === builder.offset ? { ...range, start: 0 } : range);
       }
@@ -72,10 +72,9 @@ class LineParser {
   private readBlockState(): void {
     const { builder, rangeStack, line } = this;
     if (builder.offset === builder.start) {
-      const headingRange = rangeStack.findRange('heading');
       line.layout = rangeStack.getLayout(true);
-      line.boxedBlock = rangeStack.findBoxedBlock();
-      line.continuesHeading = headingRange !== undefined && headingRange.start < builder.start;
+      line.boxedBlock = rangeStack.findBlock('box');
+      line.headingBlock = rangeStack.findBlock('heading');
     }
   }
 
@@ -110,6 +109,11 @@ class LineParser {
       case 'replaceTarget':
         if (!builder.replaceSuffix(command.target.text, command.replacement)) {
           this.keepAsNote(content);
+        }
+        break;
+      case 'setRubyBase':
+        if (!builder.setRubyBaseLength(command.baseLength)) {
+          this.addNote(content);
         }
         break;
       case 'insertMark':
@@ -168,6 +172,10 @@ class LineParser {
 
   private keepAsNote(content: string): void {
     this.logAnnotation(content);
+    this.addNote(content);
+  }
+
+  private addNote(content: string): void {
     this.builder.addAnnotation({ kind: 'editorialNote', text: getNoteText(content) });
   }
 

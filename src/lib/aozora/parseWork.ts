@@ -1,4 +1,5 @@
 import { runTask, type Task } from '../async/task';
+import { assertWithinLimit, WORK_LIMITS } from '../document/limits';
 import type { WorkDocument } from '../document/types';
 import { decodeAccents } from './decodeAccents';
 import { DocumentBuilder } from './DocumentBuilder';
@@ -16,7 +17,9 @@ function* splitLines(sourceText: string): Task<string[]> {
     text = convertText(text);
     yield 0;
   }
-  return text.split('\n');
+  const lines = text.split('\n', WORK_LIMITS.lineCount + 1);
+  assertWithinLimit('lineCount', lines.length);
+  return lines;
 }
 
 function* parseSections({

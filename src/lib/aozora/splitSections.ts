@@ -5,13 +5,13 @@ export interface WorkSections {
 }
 
 const MAX_HEADER_LINE_COUNT = 12;
+const MAX_LEGEND_START = 12;
 const MAX_LEGEND_LINE_COUNT = 80;
 const COLOPHON_SEARCH_LINE_COUNT = 40;
 
-const RULE_PATTERN = /^[-=]{10,}\s*$/;
+const RULE_PATTERN = /^[-=]{8,}\s*$/;
 const NAME_PATTERN = /^[^\s、。［「]{2,12}$/;
-const LEGEND_TITLE_PATTERN = /^[［【].*(?:表記|記号)について[］】]/;
-const LEGEND_ENTRY_PATTERN = /記号について|表記について|^(?:《》|［＃］|｜|〔〕|／＼|〳〵)\s*[：:]/;
+const LEGEND_LINE_PATTERN = /^[［【].*(?:表記|記号).*[］】]|^(?:《》|［＃］|｜|〔〕|〳〵)\s*[：:]/;
 const BODY_END_MARKER = '［＃本文終わり］';
 const IRREGULAR_COLOPHON_PATTERN =
   /^[-=\s]*(?:(?:翻訳の)?[底定]本(?:の親本|・初出)?[「『:：]|(?:テキスト)?入力者?[:：]|入力者注$)/;
@@ -37,16 +37,21 @@ function findHeaderEnd(lines: string[]): number {
   return hasDetachedAuthor ? 3 : Math.max(end, 1);
 }
 
-/** A rule can also open the body, so the block after it must read like a legend. */
+/** A rule can also open the body, so the legend is found by its title or its first entry. */
 function removeLegend(lines: string[]): string[] {
-  if (!RULE_PATTERN.test(lines[0] ?? '') && !LEGEND_TITLE_PATTERN.test(lines[0] ?? '')) {
+  const openingLines = lines.slice(0, MAX_LEGEND_LINE_COUNT);
+  const firstIndex = openingLines.findIndex(line => LEGEND_LINE_PATTERN.test(line));
+  const end = openingLines.findIndex(
+    (line, index) => index > firstIndex && RULE_PATTERN.test(line),
+  );
+  if (firstIndex < 0 || firstIndex > MAX_LEGEND_START || end < 0) {
     return lines;
   }
-  const end = lines
-    .slice(0, MAX_LEGEND_LINE_COUNT)
-    .findIndex((line, index) => index > 0 && RULE_PATTERN.test(line));
-  const isLegend = end > 0 && lines.slice(0, end).some(line => LEGEND_ENTRY_PATTERN.test(line));
-  return isLegend ? lines.slice(end + 1) : lines;
+  const precedingLines = trimBlankLines(lines.slice(0, firstIndex));
+  if (RULE_PATTERN.test(precedingLines[precedingLines.length - 1] ?? '')) {
+    precedingLines.pop();
+  }
+  return precedingLines.concat(lines.slice(end + 1));
 }
 
 function findColophonStart(lines: string[]): number {

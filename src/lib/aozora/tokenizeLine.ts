@@ -78,9 +78,8 @@ export function tokenizeLine(line: string): Token[] {
       flushText(match.index);
       openRuby = { tokenIndex: tokens.length, contentStart: delimiterEnd };
     } else if (delimiter === '》') {
-      if (openRuby && match.index > openRuby.contentStart) {
-        const content = line.slice(openRuby.contentStart, match.index);
-        assertWithinLimit('annotationLength', content.length);
+      const content = openRuby ? line.slice(openRuby.contentStart, match.index) : '';
+      if (openRuby && content !== '' && content.length <= WORK_LIMITS.annotationLength) {
         tokens.length = openRuby.tokenIndex;
         tokens.push({ type: 'ruby', content });
         textStart = delimiterEnd;

@@ -7,11 +7,14 @@ export interface ZipEntry {
   bytes: Uint8Array;
 }
 
+/** Decides whether an entry is extracted, before any is. It can refuse the file by throwing. */
+type EntryFilter = (name: string, byteCount: number) => boolean;
+
 /** Deflate expands by at most 1,032 times, which bounds the work and memory of one step. */
-const STEP_BYTE_COUNT = 8 * 1024;
+const STEP_BYTE_COUNT = 16 * 1024;
 
 /** Reads the central directory only, so that a truncated or oversized file is refused at once. */
-function listEntrySizes(zipBytes: Uint8Array, namePattern: RegExp): Map<string, number> {
+function listEntrySizes(zipBytes: Uint8Array, isSelected: EntryFilter): Map<string, number> {
   const sizesByName = new Map<string, number>();
   let entryCount = 0;
   let totalByteCount = 0;
@@ -19,7 +22,7 @@ function listEntrySizes(zipBytes: Uint8Array, namePattern: RegExp): Map<string, 
     filter: ({ name, originalSize }) => {
       entryCount += 1;
       assertWithinLimit('zipEntryCount', entryCount);
-      if (namePattern.test(name)) {
+      if (isSelected(name, originalSize)) {
         totalByteCount += originalSize;
         assertWithinLimit('unzippedByteCount', totalByteCount);
         sizesByName.set(name, originalSize);
@@ -41,9 +44,9 @@ function containsChecksum(zipBytes: Uint8Array, checksum: number): boolean {
   return false;
 }
 
-/** Returns the entries whose name matches namePattern. Throws if the file is truncated or corrupt. */
-export function* unzipEntries(zipBytes: Uint8Array, namePattern: RegExp): Task<ZipEntry[]> {
-  const pendingSizes = listEntrySizes(zipBytes, namePattern);
+/** Returns the selected entries. Throws if the file is truncated or corrupt. */
+export function* unzipEntries(zipBytes: Uint8Array, isSelected: EntryFilter): Task<ZipEntry[]> {
+  const pendingSizes = listEntrySizes(zipBytes, isSelected);
   const expectedEntryCount = pendingSizes.size;
   const entries: ZipEntry[] = [];
 

@@ -4,7 +4,8 @@ const MEBIBYTE = 1024 * 1024;
 export const WORK_LIMITS = {
   downloadByteCount: 64 * MEBIBYTE,
   unzippedByteCount: 96 * MEBIBYTE,
-  textByteCount: 32 * MEBIBYTE,
+  textByteCount: 24 * MEBIBYTE,
+  lineCount: 1_000_000,
   zipEntryCount: 4_000,
   annotationLength: 4_000,
   nestingDepth: 32,

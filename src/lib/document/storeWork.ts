@@ -11,7 +11,7 @@ import {
   type Manifest,
   type WorkFiles,
 } from './storedFormat';
-import type { WorkDocument } from './types';
+import type { Paragraph, WorkDocument } from './types';
 
 interface StoreWorkOptions extends TaskOptions {
   files: WorkFiles;
@@ -20,39 +20,47 @@ interface StoreWorkOptions extends TaskOptions {
   figures?: Map<string, Uint8Array>;
 }
 
-const NON_ASCII_PATTERN = /[\u0080-\uFFFF]+/g;
+/** UTF-8 takes this many more bytes for a Japanese character than for an ASCII one. */
+const EXTRA_BYTES_PER_CHARACTER = 2;
 
-/** Counts three bytes for each non-ASCII code unit, which is exact for kana and common kanji. */
-function estimateUtf8ByteCount(text: string): number {
-  return 3 * text.length - 2 * text.replace(NON_ASCII_PATTERN, '').length;
+/** Counts the characters outside JSON's ASCII syntax; scanning the JSON would cost more than writing it. */
+function countTextCharacters(paragraphs: Paragraph[]): number {
+  let charCount = 0;
+  for (const { text, annotations } of paragraphs) {
+    charCount += text.length;
+    for (const annotation of annotations) {
+      charCount += 'text' in annotation ? annotation.text.length : 0;
+    }
+  }
+  return charCount;
 }
 
 async function writeWork(directory: string, options: StoreWorkOptions): Promise<number> {
   const { files, document, figures = new Map<string, Uint8Array>(), onProgress, signal } = options;
   const { index, chunks } = chunkDocument(document);
-  const manifest: Manifest = {
+  let byteCount = EXTRA_BYTES_PER_CHARACTER * countTextCharacters(document.paragraphs);
+  const writeJson = (path: string, value: Manifest | Paragraph[]) => {
+    const json = JSON.stringify(value);
+    byteCount += json.length;
+    return files.writeText(path, json);
+  };
+
+  for (const [figureIndex, bytes] of [...figures.values()].entries()) {
+    throwIfAborted(signal);
+    await files.writeBytes(getFigurePath(directory, figureIndex), bytes);
+    byteCount += bytes.length;
+  }
+  for (const [chunkIndex, chunk] of chunks.entries()) {
+    throwIfAborted(signal);
+    await writeJson(getChunkPath(directory, chunkIndex), chunk);
+    onProgress?.((chunkIndex + 1) / chunks.length);
+  }
+  const figureNames = [...figures.keys()];
+  await writeJson(getManifestPath(directory), {
     formatVersion: FORMAT_VERSION,
     index,
-    figureNames: [...figures.keys()],
-  };
-  const entries: [path: string, content: object][] = [
-    ...chunks.map((chunk, i): [string, object] => [getChunkPath(directory, i), chunk]),
-    ...[...figures.values()].map((png, i): [string, object] => [getFigurePath(directory, i), png]),
-    [getManifestPath(directory), manifest],
-  ];
-  let byteCount = 0;
-  for (const [entryIndex, [path, content]] of entries.entries()) {
-    if (content instanceof Uint8Array) {
-      await files.writeBytes(path, content);
-      byteCount += content.length;
-    } else {
-      const json = JSON.stringify(content);
-      await files.writeText(path, json);
-      byteCount += estimateUtf8ByteCount(json);
-    }
-    throwIfAborted(signal);
-    onProgress?.((entryIndex + 1) / entries.length);
-  }
+    figureNames,
+  });
   return byteCount;
 }
 
@@ -60,7 +68,7 @@ export async function removeStoredWork(files: WorkFiles, workId: string): Promis
   await files.removePath(getWorkDirectory(WORKS_DIRECTORY, workId));
 }
 
-/** Writes the work to a staging directory and moves it into place. Returns its size in bytes. */
+/** Writes the work to a staging directory and moves it into place. Returns its approximate size in bytes. */
 export async function storeWork(options: StoreWorkOptions): Promise<number> {
   const { files, workId } = options;
   const stagingDirectory = getWorkDirectory(STAGING_DIRECTORY, workId);

@@ -1,5 +1,5 @@
 import type { TextRange } from '../document/types';
-import { isKana, isKanji } from '../japanese/scripts';
+import { containsKanji, isKana, isKanji } from '../japanese/scripts';
 import type { Column } from './groupColumns';
 import { getPitch, type OcrBox } from './ocrBoxes';
 
@@ -17,11 +17,13 @@ const MAX_RUBY_DISTANCE = 1.15;
 const MIN_BASE_WIDTH_RATIO = 1.42;
 /** A ruby belongs to the characters whose cell it overlaps by this fraction or more. */
 const MIN_CELL_OVERLAP = 0.3;
+/** A longer box that contains kanji is text, however narrow. */
+const MAX_MISREAD_RUBY_LENGTH = 2;
 const MISREAD_MARK_PATTERN = /[、。・]/g;
 
-function findBaseBox(box: OcrBox, textBoxes: OcrBox[], bodyWidth: number): OcrBox | undefined {
+function findBaseBox(box: OcrBox, boxes: OcrBox[], bodyWidth: number): OcrBox | undefined {
   const centerY = (box.top + box.bottom) / 2;
-  const candidates = textBoxes.filter(({ centerX, width, top, bottom }) => {
+  const candidates = boxes.filter(({ centerX, width, top, bottom }) => {
     const distance = (box.centerX - centerX) / bodyWidth;
     const isBeside = distance > MIN_RUBY_DISTANCE && distance < MAX_RUBY_DISTANCE;
     const isWider = width >= box.width * MIN_BASE_WIDTH_RATIO;
@@ -32,12 +34,12 @@ function findBaseBox(box: OcrBox, textBoxes: OcrBox[], bodyWidth: number): OcrBo
 
 /** A ruby box is narrow and lies at the right side of a wider one. */
 export function separateRuby(boxes: OcrBox[], bodyWidth: number) {
-  const isNarrow = (box: OcrBox) => box.width < bodyWidth * MAX_RUBY_WIDTH;
-  const wideBoxes = boxes.filter(box => !isNarrow(box));
-  const textBoxes = [...wideBoxes];
+  const textBoxes: OcrBox[] = [];
   const rubyBoxes: RubyBoxes = new Map();
-  for (const box of boxes.filter(isNarrow)) {
-    const baseBox = findBaseBox(box, wideBoxes, bodyWidth);
+  for (const box of boxes) {
+    const isPhrase = box.text.length > MAX_MISREAD_RUBY_LENGTH && containsKanji(box.text);
+    const isNarrow = box.width < bodyWidth * MAX_RUBY_WIDTH;
+    const baseBox = isNarrow && !isPhrase ? findBaseBox(box, boxes, bodyWidth) : undefined;
     if (baseBox) {
       rubyBoxes.set(baseBox, [...(rubyBoxes.get(baseBox) ?? []), box]);
     } else {
