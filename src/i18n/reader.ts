@@ -51,6 +51,10 @@ const en = {
   search: {
     prompt: 'Find a word or phrase by its spelling or its reading.',
     searching: 'Searching…',
+    nextMatch: 'Next result',
+    previousMatch: 'Previous result',
+    formatMatchPosition: (matchNumber: number, matchCount: number) =>
+      `${matchNumber} of ${matchCount}`,
     formatNoMatches: (query: string) => `“${query}” is not in this book.`,
     formatMatchCount: (matchCount: number) => pluralize(matchCount, 'result'),
     formatMatchLimit: (matchCount: number) => `First ${pluralize(matchCount, 'result')}`,
@@ -137,6 +141,9 @@ const ja: typeof en = {
   search: {
     prompt: '表記でも読みでも検索できます。',
     searching: '検索中…',
+    nextMatch: '次の検索結果',
+    previousMatch: '前の検索結果',
+    formatMatchPosition: (matchNumber, matchCount) => `${matchNumber} / ${matchCount}件`,
     formatNoMatches: query => `「${query}」は見つかりませんでした。`,
     formatMatchCount: matchCount => `${formatCount(matchCount)}件`,
     formatMatchLimit: matchCount => `最初の${formatCount(matchCount)}件`,

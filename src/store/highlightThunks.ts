@@ -1,6 +1,7 @@
 import { listWorkHighlights, removeHighlight, writeHighlight } from '../db/highlightRepository';
 import type { StoredWork, TextRange } from '../lib/document/types';
 import { createHighlight } from '../lib/reader/highlights';
+import { isSameRange } from '../lib/reader/ranges';
 import { HIGHLIGHT_COLORS, type Highlight, type HighlightColor } from '../lib/reading/types';
 import type { AppThunk } from './createStore';
 import { attemptSave } from './saveFailureSlice';
@@ -19,8 +20,8 @@ export function highlightRange(request: HighlightRequest): AppThunk<Promise<High
   return async (dispatch, _getState, { clock, userDatabase }) => {
     let savedHighlight: Highlight | null = null;
     async function writeRange() {
-      const existing = (await listWorkHighlights(userDatabase, workId)).find(
-        ({ start, end }) => start === range.start && end === range.end,
+      const existing = (await listWorkHighlights(userDatabase, workId)).find(other =>
+        isSameRange(other, range),
       );
       const color = request.color ?? existing?.color ?? HIGHLIGHT_COLORS[0];
       const highlight = existing

@@ -66,6 +66,7 @@ export class PageNavigator extends StateStore<NavigationState> {
         this.slides = new SlideSource(pages, this.textEnd);
         const current = await this.slides.getSlideAt(offset);
         this.setState({ current, previous: null, next: null, hasFailed: false });
+        this.dismissReachedOffer();
       }
     });
     return pages;
@@ -87,10 +88,9 @@ export class PageNavigator extends StateStore<NavigationState> {
       const { offset: originOffset, returnOffset } = this.getState();
       const target = await this.findOtherSlide(offset);
       if (target) {
-        const origin = returnOffset ?? originOffset;
         this.turnCountSinceJump = 0;
         this.showSlide(cause, target, {
-          returnOffset: containsOffset(target, origin) ? null : origin,
+          returnOffset: returnOffset ?? originOffset,
         });
       }
     });
@@ -101,7 +101,7 @@ export class PageNavigator extends StateStore<NavigationState> {
       const { returnOffset } = this.getState();
       if (returnOffset !== null && this.slides) {
         const target = await this.slides.getSlideAt(returnOffset);
-        this.showSlide('jump', target, { offset: returnOffset, returnOffset: null });
+        this.showSlide('jump', target, { offset: returnOffset });
       }
     });
   }
@@ -145,7 +145,15 @@ export class PageNavigator extends StateStore<NavigationState> {
       previous: step > 0 ? current : null,
       next: step < 0 ? current : null,
     });
+    this.dismissReachedOffer();
     this.eventListeners.forEach(listener => listener({ cause, source: current, target, offset }));
+  }
+
+  private dismissReachedOffer(): void {
+    const { current, returnOffset } = this.getState();
+    if (current && returnOffset !== null && containsOffset(current, returnOffset)) {
+      this.dismissReturnOffer();
+    }
   }
 
   private async loadNeighbor(direction: TurnDirection): Promise<void> {

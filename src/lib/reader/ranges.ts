@@ -4,6 +4,10 @@ export function containsOffset(range: TextRange, offset: number): boolean {
   return range.start <= offset && offset < range.end;
 }
 
+export function isSameRange(first: TextRange, second: TextRange | null | undefined): boolean {
+  return first.start === second?.start && first.end === second.end;
+}
+
 export function hasOverlap(first: TextRange, second: TextRange): boolean {
   return first.start < second.end && second.start < first.end;
 }

@@ -70,14 +70,17 @@ function findBaseRange(spans: ReadingSpan[], readingOffset: number): TextRange {
 }
 
 function createMatch(text: string, textStart: number, { start, end }: TextRange): SearchMatch {
-  const before = text.slice(Math.max(0, start - LEADING_CONTEXT_LENGTH), start).split('\n');
-  const [after] = text.slice(end, end + TRAILING_CONTEXT_LENGTH).split('\n');
+  const beforeStart = Math.max(0, start - LEADING_CONTEXT_LENGTH);
+  const before = text.slice(beforeStart, start).split('\n');
+  const after = text.slice(end, end + TRAILING_CONTEXT_LENGTH).split('\n');
+  const isCutBefore = before.length === 1 && beforeStart > 0;
+  const isCutAfter = after.length === 1 && end + TRAILING_CONTEXT_LENGTH < text.length;
   return {
     start: textStart + start,
     end: textStart + end,
-    textBefore: formatExcerpt(before[before.length - 1]).trimStart(),
+    textBefore: (isCutBefore ? '…' : '') + formatExcerpt(before[before.length - 1]).trimStart(),
     text: formatExcerpt(text.slice(start, end)),
-    textAfter: formatExcerpt(after),
+    textAfter: formatExcerpt(after[0]) + (isCutAfter ? '…' : ''),
   };
 }
 

@@ -34,6 +34,8 @@ export interface ViewState {
   isToolbarVisible: boolean;
   sheet: ReaderSheet | null;
   marks: Partial<Record<MarkKind, TextRange | null>>;
+  /** The matches of the last search from which the user chose one. */
+  searchMatches: TextRange[];
   selection: TextRange | null;
   isSelectionDragged: boolean;
   lookupRequest: LookupRequest | null;
@@ -82,6 +84,7 @@ export function createReader(work: Work, openedWork: OpenedWork): Reader {
     isToolbarVisible: false,
     sheet: null,
     marks: { passage },
+    searchMatches: [],
     selection: null,
     isSelectionDragged: false,
     lookupRequest: null,

@@ -30,7 +30,7 @@ export function HighlightList() {
           }}
           onPress={() => {
             closeSheet();
-            visitPassage({ start: highlight.start, end: highlight.start });
+            visitPassage(highlight);
           }}
         >
           <View

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LineIcon } from '../../../components/LineIcon';
 import type { TextRange } from '../../../lib/document/types';
-import { containsOffset, hasOverlap } from '../../../lib/reader/ranges';
+import { containsOffset, hasOverlap, isSameRange } from '../../../lib/reader/ranges';
 import type { Highlight } from '../../../lib/reading/types';
 import { getRangeRects } from '../../../lib/typesetting/hitTesting';
 import type { Page } from '../../../lib/typesetting/types';
@@ -15,7 +15,6 @@ import { useHighlights } from '../WorkData';
 type RangeSelector = (state: ViewState) => TextRange | null | undefined;
 
 const MARK_SELECTORS: RangeSelector[] = [
-  state => state.marks.passage,
   state => state.marks.speech,
   state => state.marks.lookup,
   state => state.selection,
@@ -52,6 +51,9 @@ function NoteIcon({ page, highlight }: { page: Page; highlight: Highlight }) {
 export function PageTints({ page }: { page: Page }) {
   const tintName = useTintName();
   const highlights = useHighlights().filter(highlight => hasOverlap(highlight, page));
+  // A highlight that was opened from a list is already marked, in its own colour.
+  const selectPassage: RangeSelector = ({ marks: { passage } }) =>
+    highlights.some(highlight => isSameRange(highlight, passage)) ? null : passage;
   return (
     <>
       {highlights.map(highlight => (
@@ -67,7 +69,7 @@ export function PageTints({ page }: { page: Page }) {
         .map(highlight => (
           <NoteIcon key={highlight.id} page={page} highlight={highlight} />
         ))}
-      {MARK_SELECTORS.map((selectRange, index) => (
+      {[selectPassage, ...MARK_SELECTORS].map((selectRange, index) => (
         <MarkTint key={index} page={page} selectRange={selectRange} />
       ))}
     </>

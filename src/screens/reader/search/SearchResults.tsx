@@ -11,7 +11,7 @@ import { useTextSearch } from './useTextSearch';
 
 interface SearchResultsProps {
   query: string;
-  onSelect(match: SearchMatch): void;
+  onSelect(match: SearchMatch, matches: SearchMatch[]): void;
 }
 
 export function SearchResults({ query, onSelect }: SearchResultsProps) {
@@ -46,10 +46,10 @@ export function SearchResults({ query, onSelect }: SearchResultsProps) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         renderItem={({ item: match }) => (
-          <PassageRow offset={match.start} onPress={() => onSelect(match)}>
+          <PassageRow offset={match.start} onPress={() => onSelect(match, matches)}>
             <Typography variant="quotation" color="foregroundMuted" numberOfLines={2}>
               {match.textBefore}
-              <Typography variant="quotation" font="minchoBold" color="accent">
+              <Typography variant="quotation" font="minchoBold">
                 {match.text}
               </Typography>
               {match.textAfter}

@@ -14,7 +14,7 @@ const HEIGHT_FRACTION = 0.9;
 interface SearchPanelProps {
   initialQuery: string;
   onQueryChange(query: string): void;
-  onSelect(range: TextRange): void;
+  onSelect(match: TextRange, matches: TextRange[]): void;
 }
 
 function SearchPanel({ initialQuery, onQueryChange, onSelect }: SearchPanelProps) {
@@ -40,7 +40,7 @@ function SearchPanel({ initialQuery, onQueryChange, onSelect }: SearchPanelProps
 
 /** Reopens with the last query, so that the user can go through its matches. */
 export function SearchSheet() {
-  const { visitPassage } = useReader();
+  const { view, visitPassage } = useReader();
   const { isOpen, onClose } = useSheet('search');
   const [lastQuery, setLastQuery] = useState('');
 
@@ -54,9 +54,10 @@ export function SearchSheet() {
       <SearchPanel
         initialQuery={lastQuery}
         onQueryChange={setLastQuery}
-        onSelect={range => {
+        onSelect={(match, searchMatches) => {
           closeSearch();
-          visitPassage(range);
+          view.setState({ searchMatches });
+          visitPassage(match);
         }}
       />
     </BottomSheet>

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { TextRange } from '../../../lib/document/types';
+import { isSameRange } from '../../../lib/reader/ranges';
 import { SelectionDrag } from '../../../lib/reader/SelectionDrag';
 import type { Point } from '../../../lib/typesetting/types';
 import { useReader } from '../ReaderContext';
@@ -11,8 +12,7 @@ export function useSelectionDrag() {
   useEffect(() => () => drag.current?.stop(), []);
 
   function updateSelection(selection: TextRange) {
-    const previous = view.getState().selection;
-    if (previous?.start !== selection.start || previous.end !== selection.end) {
+    if (!isSameRange(selection, view.getState().selection)) {
       view.setState({ selection });
     }
   }

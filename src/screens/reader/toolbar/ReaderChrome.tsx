@@ -5,11 +5,12 @@ import type { PageGeometry } from '../../../lib/typesetting/types';
 import { ListeningLayer } from '../listening/ListeningLayer';
 import { getFrameStyle } from '../pager/getFrameStyle';
 import { useNavigatorState, useReader, useViewState } from '../ReaderContext';
+import { MatchStepper } from '../search/MatchStepper';
 import { BottomToolbar } from './BottomToolbar';
 import { ReturnOffer } from './ReturnOffer';
 import { TopToolbar } from './TopToolbar';
 
-/** The controls over the page: both toolbars, the return offer and the player bar. */
+/** The controls over the page: both toolbars, the return offer, the match stepper and the player bar. */
 export function ReaderChrome({ geometry }: { geometry: PageGeometry }) {
   const { hideToolbar } = useReader();
   const insets = useSafeAreaInsets();
@@ -38,11 +39,7 @@ export function ReaderChrome({ geometry }: { geometry: PageGeometry }) {
         </View>
       )}
       <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-        {hasReturnOffer && isToolbarVisible && (
-          <View className="mb-1 self-center">
-            <ReturnOffer />
-          </View>
-        )}
+        {isToolbarVisible ? hasReturnOffer && <ReturnOffer /> : <MatchStepper />}
         <View
           pointerEvents={isToolbarVisible ? 'auto' : 'box-none'}
           className={`border-t ${isToolbarVisible ? 'border-divider bg-elevatedBackground' : 'border-transparent bg-transparent'}`}

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { LineIcon } from '../../../components/LineIcon';
 import { RowPressable } from '../../../components/RowPressable';
@@ -8,15 +7,14 @@ import { commonStrings } from '../../../i18n/common';
 import { readerStrings } from '../../../i18n/reader';
 import { MAX_MARGIN_TEXT_SCALE } from '../pager/RunningHead';
 import { useReader } from '../ReaderContext';
+import { MarginChip } from './MarginChip';
 
-/** The chip is lower than its touch targets, so that it fits in the running head. */
 export function ReturnOffer() {
   const { navigator, setMark } = useReader();
   const { close } = useStrings(commonStrings);
   const strings = useStrings(readerStrings).page;
   return (
-    <View className="h-touchTarget flex-row items-center">
-      <View className="absolute inset-x-0 inset-y-1.5 rounded-chip border border-divider bg-elevatedBackground" />
+    <MarginChip>
       <RowPressable
         onPress={() => {
           setMark('passage', null);
@@ -41,6 +39,6 @@ export function ReturnOffer() {
         label={close}
         onPress={() => navigator.dismissReturnOffer()}
       />
-    </View>
+    </MarginChip>
   );
 }
