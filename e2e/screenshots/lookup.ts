@@ -2,7 +2,7 @@ import { lookupStrings } from '../../src/i18n/lookup';
 import { readerStrings } from '../../src/i18n/reader';
 import { pressButton, selectTab, updateScenario } from '../support/app';
 import { closeSheet, openSampleWork, openToolbarSheet } from '../support/reader';
-import { lookUpText, seedWords } from '../support/words';
+import { getLookupSheet, lookUpText, seedWords } from '../support/words';
 import type { Scene } from './scene';
 
 export const scenes: Scene[] = [
@@ -17,11 +17,13 @@ export const scenes: Scene[] = [
       await capture('lookup-reading');
       await pressButton(page, strings.reading.apply);
       await selectTab(page, strings.tabs.wikipedia);
+      await page.getByText(strings.wikipedia.licence).waitFor();
       await capture('lookup-wikipedia');
       for (const wikipedia of ['disambiguation', 'noArticle'] as const) {
         await selectTab(page, strings.tabs.dictionary);
         await updateScenario(page, { wikipedia });
         await selectTab(page, strings.tabs.wikipedia);
+        await getLookupSheet(page).getByRole('progressbar').waitFor({ state: 'detached' });
         await capture(`lookup-wikipedia-${wikipedia === 'noArticle' ? 'missing' : wikipedia}`);
       }
       await updateScenario(page, { network: 'offline' });

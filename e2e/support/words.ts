@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { createSampleWordStatements } from '../../dev/fixtures/sampleWords';
 import { longPressText } from './reader';
 
-/** Saves the sample words. Call it before the Words tab is first opened. */
+/** Saves the sample words and relaunches the app, which has its own copy of the database. */
 export async function seedWords(page: Page, wordCount: number): Promise<void> {
   await page.evaluate(
     async json => {
@@ -11,6 +11,8 @@ export async function seedWords(page: Page, wordCount: number): Promise<void> {
     },
     JSON.stringify(await createSampleWordStatements(wordCount)),
   );
+  await page.reload();
+  await page.locator('#splash').waitFor({ state: 'detached' });
 }
 
 export function getLookupSheet(page: Page): Locator {

@@ -25,7 +25,7 @@ const en = {
   },
   dictionary: {
     noEntry: 'The dictionary has no entry for this exact word.',
-    showAllSenses: (senseCount: number) => `Show all ${senseCount} meanings`,
+    showAll: (count: number) => `Show all ${count}`,
     synonyms: 'Similar',
     broaderTerms: 'A kind of',
     otherCandidates: 'Other matches',
@@ -72,7 +72,7 @@ const ja: typeof en = {
   },
   dictionary: {
     noEntry: 'この形の見出し語は辞書にありません。',
-    showAllSenses: senseCount => `${senseCount}件の意味をすべて表示`,
+    showAll: count => `${count}件すべてを表示`,
     synonyms: '類語',
     broaderTerms: '上位語',
     otherCandidates: 'ほかの候補',

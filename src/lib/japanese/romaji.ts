@@ -93,6 +93,15 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+function splitTokens(text: string): string[] {
+  return [...text.matchAll(TOKEN_PATTERN)].map(([token, syllabicN, doubledConsonant]) => {
+    if (syllabicN) {
+      return 'ん';
+    }
+    return doubledConsonant ? 'っ' : token;
+  });
+}
+
 export function escapePattern(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
@@ -160,12 +169,7 @@ function convertToken(token: string, context: TokenContext): string {
  * match every syllable that they can start.
  */
 export function convertRomajiToPattern(text: string, isPrefix: boolean): string {
-  const tokens = [...text.matchAll(TOKEN_PATTERN)].map(([token, syllabicN, doubledConsonant]) => {
-    if (syllabicN) {
-      return 'ん';
-    }
-    return doubledConsonant ? 'っ' : token;
-  });
+  const tokens = splitTokens(text);
   return tokens
     .map((token, index) =>
       convertToken(token, {
@@ -174,5 +178,12 @@ export function convertRomajiToPattern(text: string, isPrefix: boolean): string 
         isPrefix,
       }),
     )
+    .join('');
+}
+
+/** Returns the hiragana that a Japanese keyboard gives for lower-case romaji. Other characters stay. */
+export function convertRomajiToKana(text: string): string {
+  return splitTokens(text.replace(/nn?(?:['’]|$)/g, 'ん'))
+    .map(token => SYLLABLES.get(token)?.[0] ?? (token === '-' ? 'ー' : token))
     .join('');
 }

@@ -1,7 +1,8 @@
+import { convertRomajiToKana } from '../japanese/romaji';
 import { isKana } from '../japanese/scripts';
 
-/** Returns typed text as a reading, or null if it is not kana. Width and spaces do not matter. */
+/** Returns typed kana or romaji as a reading, else null. Width, case and spaces do not matter. */
 export function parseReadingInput(input: string): string | null {
-  const reading = input.normalize('NFKC').replace(/\s/g, '');
+  const reading = convertRomajiToKana(input.normalize('NFKC').toLowerCase().replace(/\s/g, ''));
   return isKana(reading) ? reading : null;
 }

@@ -14,11 +14,12 @@ import { InflectionChain } from './InflectionChain';
 import { KanjiSection } from './KanjiSection';
 import { LookupSentence } from './LookupSentence';
 import { MatchAdjuster } from './MatchAdjuster';
+import { OtherCandidates } from './OtherCandidates';
 import { SenseList } from './SenseList';
 import { WordChoices } from './WordChoices';
 
 export function DictionaryPanel({ lookup }: LookupPanelProps) {
-  const { passage, word, candidates } = lookup;
+  const { passage, word } = lookup;
   const { dictionary } = useServices();
   const strings = useStrings(lookupStrings);
   const [isAdjusting, setIsAdjusting] = useState(false);
@@ -26,17 +27,15 @@ export function DictionaryPanel({ lookup }: LookupPanelProps) {
     useCallback(() => getWordBreakdown(dictionary, word), [dictionary, word]),
   );
   const { parts, kanji } = data && !isLoading ? data : { parts: [], kanji: [] };
-  const otherCandidates = candidates.filter(candidate => candidate !== word);
 
-  const partSection = parts.length > 0 && (
-    <>
-      <SectionTitle title={strings.dictionary.parts} />
-      <WordChoices words={parts} onSelect={part => lookup.selectWord(locatePart(word, part))} />
-    </>
-  );
   const breakdown = (
     <>
-      {partSection}
+      {parts.length > 0 && (
+        <>
+          <SectionTitle title={strings.dictionary.parts} />
+          <WordChoices words={parts} onSelect={part => lookup.selectWord(locatePart(word, part))} />
+        </>
+      )}
       <KanjiSection kanji={kanji} />
     </>
   );
@@ -63,12 +62,7 @@ export function DictionaryPanel({ lookup }: LookupPanelProps) {
         )}
       </View>
       {!word.entry && breakdown}
-      {otherCandidates.length > 0 && (
-        <>
-          <SectionTitle title={strings.dictionary.otherCandidates} />
-          <WordChoices words={otherCandidates} onSelect={lookup.selectWord} />
-        </>
-      )}
+      <OtherCandidates lookup={lookup} />
       {word.entry && breakdown}
     </View>
   );

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
-import { TextButton } from '../../../components/TextButton';
 import { Typography } from '../../../components/Typography';
 import { useLanguage, useStrings } from '../../../hooks/useStrings';
 import { grammarStrings } from '../../../i18n/grammar';
 import { lookupStrings } from '../../../i18n/lookup';
 import type { RelatedWord, Sense } from '../../../lib/dictionary/types';
+import { ShowAllButton } from './ShowAllButton';
 
-const COLLAPSED_SENSE_COUNT = 4;
+const COLLAPSED_COUNT = 4;
 const MAX_RELATED_WORD_COUNT = 5;
 
 function RelatedWords({ label, words }: { label: string; words: RelatedWord[] }) {
@@ -25,42 +25,46 @@ function RelatedWords({ label, words }: { label: string; words: RelatedWord[] })
 }
 
 /** In Japanese, synonyms and broader terms lead and the English glosses follow. */
-function SenseText({ sense: { glosses, synonyms, broaderTerms } }: { sense: Sense }) {
+function SenseText({ sense: { glosses, synonyms, broaderTerms, tags } }: { sense: Sense }) {
   const strings = useStrings(lookupStrings).dictionary;
+  const { usageTags } = useStrings(grammarStrings);
   const leadsWithJapanese = useLanguage() === 'ja' && synonyms.length + broaderTerms.length > 0;
-  return leadsWithJapanese ? (
-    <>
-      <RelatedWords label={strings.synonyms} words={synonyms} />
-      <RelatedWords label={strings.broaderTerms} words={broaderTerms} />
-      <Typography color="foregroundMuted">{glosses.join('; ')}</Typography>
-    </>
-  ) : (
-    <Typography variant="heading" font="regular">
-      {glosses.join('; ')}
-    </Typography>
+  return (
+    <View className="flex-1">
+      {leadsWithJapanese && (
+        <>
+          <RelatedWords label={strings.synonyms} words={synonyms} />
+          <RelatedWords label={strings.broaderTerms} words={broaderTerms} />
+        </>
+      )}
+      <Typography
+        variant={leadsWithJapanese ? 'body' : 'heading'}
+        font="regular"
+        color={leadsWithJapanese ? 'foregroundMuted' : 'foreground'}
+      >
+        {glosses.join('; ')}
+        <Typography variant="caption" color="foregroundSubtle">
+          {tags.map(tag => ` · ${usageTags[tag]}`).join('')}
+        </Typography>
+      </Typography>
+    </View>
   );
 }
 
-/** A sense shows its tags only where they differ from those of the sense before it. */
+/** Parts of speech are shown only where they differ from those of the sense before. */
 export function SenseList({ senses }: { senses: Sense[] }) {
-  const strings = useStrings(lookupStrings).dictionary;
-  const { partsOfSpeech, usageTags } = useStrings(grammarStrings);
+  const labels = useStrings(grammarStrings).partsOfSpeech;
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && senses.length > COLLAPSED_SENSE_COUNT + 1;
-  const visibleSenses = isCollapsed ? senses.slice(0, COLLAPSED_SENSE_COUNT) : senses;
-  const labelsBySense = visibleSenses.map(sense => [
-    ...sense.partsOfSpeech.map(partOfSpeech => partsOfSpeech[partOfSpeech]),
-    ...sense.tags.map(tag => usageTags[tag]),
-  ]);
-
+  // A button that hides one sense would save no space.
+  const isCollapsed = !isExpanded && senses.length > COLLAPSED_COUNT + 1;
   return (
     <View className="gap-2">
-      {visibleSenses.map((sense, index) => (
+      {(isCollapsed ? senses.slice(0, COLLAPSED_COUNT) : senses).map((sense, index) => (
         <View key={sense.number} className="gap-2">
-          {labelsBySense[index].join() !== labelsBySense[index - 1]?.join() && (
+          {sense.partsOfSpeech.join() !== senses[index - 1]?.partsOfSpeech.join() && (
             <View className="mt-1 flex-row flex-wrap gap-1.5">
-              {labelsBySense[index].map((label, labelIndex) => (
-                <Badge key={labelIndex} label={label} />
+              {sense.partsOfSpeech.map(partOfSpeech => (
+                <Badge key={partOfSpeech} label={labels[partOfSpeech]} />
               ))}
             </View>
           )}
@@ -71,20 +75,11 @@ export function SenseList({ senses }: { senses: Sense[] }) {
                 className="min-w-4"
               >{`${index + 1}.`}</Typography>
             )}
-            <View className="flex-1">
-              <SenseText sense={sense} />
-            </View>
+            <SenseText sense={sense} />
           </View>
         </View>
       ))}
-      {isCollapsed && (
-        <View className="items-start">
-          <TextButton
-            label={strings.showAllSenses(senses.length)}
-            onPress={() => setIsExpanded(true)}
-          />
-        </View>
-      )}
+      {isCollapsed && <ShowAllButton count={senses.length} onPress={() => setIsExpanded(true)} />}
     </View>
   );
 }
