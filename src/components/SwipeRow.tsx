@@ -46,11 +46,10 @@ export function SwipeRow({
 }: PropsWithChildren<SwipeRowProps>) {
   const swipeable = useRef<SwipeableMethods>(null);
 
-  // The touch that drags the row must not also press it.
-  const wasDragged = useRef(false);
-  const markDragged = () => {
-    wasDragged.current = true;
-  };
+  // A touch that drags or closes the row must not also press it.
+  const isRevealed = useRef(false);
+  const markRevealed = () => (isRevealed.current = true);
+  const markClosed = () => (isRevealed.current = false);
 
   const renderActions = () => (
     <View aria-hidden className="flex-row">
@@ -60,6 +59,7 @@ export function SwipeRow({
           {...action}
           onPress={() => {
             swipeable.current?.reset();
+            markClosed();
             action.onPress();
           }}
         />
@@ -71,16 +71,13 @@ export function SwipeRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={markDragged}
-      onSwipeableCloseStartDrag={markDragged}
+      onSwipeableClose={markClosed}
+      onSwipeableOpenStartDrag={markRevealed}
       renderRightActions={renderActions}
     >
       <View className="flex-row items-center bg-background">
         <RowPressable
-          onPressIn={() => {
-            wasDragged.current = false;
-          }}
-          onPress={() => !wasDragged.current && onPress()}
+          onPress={() => !isRevealed.current && onPress()}
           onLongPress={onLongPress}
           className="flex-1"
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
