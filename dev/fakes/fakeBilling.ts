@@ -58,6 +58,10 @@ export function createFakeBilling(
     }
   }
 
+  async function isEligibleForTrial(): Promise<boolean> {
+    return (await getEntitlement()).status === 'none' && settings.store !== 'noTrial';
+  }
+
   return {
     getEntitlement,
     restorePurchases: getEntitlement,
@@ -65,10 +69,9 @@ export function createFakeBilling(
     openSubscriptionManagement: async () => console.info('The phone opens its store here.'),
 
     async getProducts() {
-      assertStoreIsReachable();
-      return settings.store === 'noTrial'
-        ? PRODUCTS.map(product => ({ ...product, trialDayCount: null }))
-        : PRODUCTS;
+      return (await isEligibleForTrial())
+        ? PRODUCTS
+        : PRODUCTS.map(product => ({ ...product, trialDayCount: null }));
     },
 
     async purchaseProduct(productId) {
@@ -77,7 +80,7 @@ export function createFakeBilling(
         throw new Error(`The fake store declined product "${productId}"`);
       }
       if (settings.purchase === 'purchased') {
-        const entitlement = createEntitlement(productId, settings.store !== 'noTrial');
+        const entitlement = createEntitlement(productId, await isEligibleForTrial());
         keyValueStore.setString(STORAGE_KEY, JSON.stringify(entitlement));
         settings.plan = 'purchased';
       }

@@ -24,6 +24,7 @@ export function ProScreen({ navigation, route }: ScreenProps<'Pro'>) {
   const planStatus = usePlanStatus();
   const { isBusy, purchase, restore, manageSubscription } = useStoreActions();
   const isSubscriber = isPro && plan !== 'lifetime';
+  const canPurchase = !isPro || isSubscriber;
   const feature = route.params?.feature;
 
   return (
@@ -46,8 +47,10 @@ export function ProScreen({ navigation, route }: ScreenProps<'Pro'>) {
         </View>
         <BenefitList />
         {isSubscriber && <SectionTitle title={strings.changePlan} />}
-        {(!isPro || isSubscriber) && (
+        {canPurchase && (
           <PurchaseForm
+            // Trial eligibility changes with the status, so the products are loaded again.
+            key={status}
             ownedProductId={isPro ? plan : undefined}
             isBusy={isBusy}
             onPurchase={purchase}
@@ -58,7 +61,9 @@ export function ProScreen({ navigation, route }: ScreenProps<'Pro'>) {
           color="foregroundSubtle"
           className="px-gutter pt-3 text-center"
         >
-          {[strings.renewalTerms, isPro && strings.lifetimeNote].filter(Boolean).join(' ')}
+          {[canPurchase && strings.renewalTerms, isPro && strings.lifetimeNote]
+            .filter(Boolean)
+            .join(' ')}
         </Typography>
         <View className="flex-row flex-wrap justify-center gap-x-6 px-gutter">
           <TextButton label={strings.manage} onPress={manageSubscription} />
