@@ -21,7 +21,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --offline --port ${PORT}`,
     // Answers once the bundle is built.
-    url: `http://localhost:${PORT}/app.js`,
+    url: `http://localhost:${PORT}/ready`,
     reuseExistingServer: true,
     timeout: 600_000,
   },

@@ -8,11 +8,13 @@ import type { StoredWork } from '../src/lib/document/types';
 import { splitSentences } from '../src/lib/japanese/sentences';
 import { HIGHLIGHT_COLORS, type Session, type Shelf } from '../src/lib/reading/types';
 import { DAY_MS, getLocalDate, MINUTE_MS } from '../src/lib/time/localDate';
+import { createPassage } from '../src/lib/words/passages';
 import type { Services } from '../src/services/Services';
 import { createAppServices } from '../src/store/appServices';
 import { createStore, type AppThunk } from '../src/store/createStore';
 import { downloadWork, openStoredWork } from '../src/store/downloadsThunks';
 import { updateReadingState } from '../src/store/librarySlice';
+import { findCandidates, recordLookup } from '../src/store/wordLookupThunks';
 
 const SHELVED_WORKS: { workId: string; shelf: Shelf; percent: number }[] = [
   { workId: '900002', shelf: 'daily', percent: 62 },
@@ -23,6 +25,20 @@ const SHELVED_WORKS: { workId: string; shelf: Shelf; percent: number }[] = [
   { workId: '900008', shelf: 'finished', percent: 100 },
 ];
 
+const LOOKED_UP_WORDS = [
+  '下人',
+  '軒',
+  '剥げ',
+  '宛名',
+  '赴任',
+  '渡守',
+  '柱',
+  '岬',
+  '包み',
+  '書物',
+  '黄昏',
+  '硝子',
+];
 const NOTES = ['The story turns here.', null, 'この言い回しを覚えておきたい。', null];
 const HIGHLIGHTS_PER_WORK = 2;
 const MIN_HIGHLIGHT_LENGTH = 24;
@@ -81,6 +97,25 @@ function addHighlights(
   };
 }
 
+function addWords(workId: string, storedWork: StoredWork): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const paragraphs = await readParagraphs(storedWork, {
+      start: 0,
+      end: storedWork.index.bodyEnd,
+    });
+    for (const surface of LOOKED_UP_WORDS) {
+      const paragraph = paragraphs.find(({ text }) => text.includes(surface));
+      if (paragraph) {
+        const offset = paragraph.text.indexOf(surface);
+        const [word] = await dispatch(findCandidates(createPassage([paragraph]), { offset }));
+        await dispatch(
+          recordLookup({ workId, storedWork, paragraph, word, occurrenceId: createId() }),
+        );
+      }
+    }
+  };
+}
+
 /** Writes through the app's own thunks. Call it on empty storage, before the app launches. */
 export async function loadReturningReader(services: Services): Promise<void> {
   const appServices = createAppServices(services);
@@ -99,6 +134,7 @@ export async function loadReturningReader(services: Services): Promise<void> {
       updateReadingState(workId, { position: offset, snippet, shelf, percent, lastOpenedAt }),
     );
     await dispatch(addHighlights(workId, work, workIndex));
+    await dispatch(addWords(workId, work));
   }
   await saveSessions(appServices.userDatabase, createSessions(now));
 }

@@ -40,6 +40,7 @@ async function startServer(): Promise<void> {
   const address = `http://localhost:${values.port}`;
   console.log('Bundling the app. The first run takes a minute or two.');
   await (await fetch(address + bundlePath)).arrayBuffer();
+  app.get('/ready', (_request, response) => response.sendStatus(200));
   console.log(`\nFumikura is running at ${address}\n`);
 }
 
