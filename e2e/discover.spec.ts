@@ -32,7 +32,7 @@ test.describe('search', () => {
   test('filters narrow the results and can be cleared', async ({ page }) => {
     await searchCatalogue(page, '羅生門 芥川');
     await pressButton(page, 'Orthography');
-    await page.getByRole('checkbox', { name: /^Modern/ }).click();
+    await page.getByRole('checkbox', { name: /^Historical/ }).click();
     await pressButton(page, 'Show 1 work');
     await pressButton(page, 'Clear filters');
     await expect(page.getByText('3 works', { exact: true })).toBeVisible();
@@ -44,7 +44,7 @@ test.describe('search', () => {
     await expect(async () => {
       await page.mouse.wheel(0, 500);
       await expect(
-        getWorkRows(page, '源氏物語').and(page.getByRole('button', { name: '藤のうら葉' })),
+        getWorkRows(page, '源氏物語').and(page.getByRole('button', { name: '夢の浮橋' })),
       ).toBeAttached({ timeout: 200 });
     }).toPass({ intervals: [0] });
   });
@@ -63,7 +63,7 @@ test.describe('search', () => {
   });
 
   test('See all opens the whole collection', async ({ page }) => {
-    await page.getByRole('button', { name: 'See all' }).first().click();
+    await pressButton(page, 'See all: Read in ten minutes');
     await expect(page.getByText(/^\d,\d{3} works$/)).toBeVisible();
   });
 });
@@ -73,7 +73,7 @@ test.describe('work detail', () => {
 
   test('credits the source edition, inputter and proofreader', async ({ page }) => {
     await openWorkDetail(page, '羅生門');
-    for (const credit of ['芥川龍之介全集1（', '平山誠、野口英司', 'もりみつじゅんじ']) {
+    for (const credit of ['ちくま文庫、筑摩書房', '野口英司、平山誠', 'もりみつじゅんじ']) {
       await expect(page.getByText(credit).last()).toBeVisible();
     }
   });
@@ -137,7 +137,7 @@ test.describe('Today’s book', () => {
   });
 
   test.describe('in a changing time zone', () => {
-    test.use({ timezoneId: undefined });
+    test.use({ timezoneId: '' }); // Leaves the override to the test.
 
     test('follows the local date', async ({ page, context }) => {
       const session = await context.newCDPSession(page);

@@ -9,6 +9,7 @@ import { convertBibliography, removeZeroPadding, type TableRow } from './bibliog
 import { createCharCounter } from './charCounts';
 import { selectFeaturedWorkIds } from './featuredWorks';
 import { convertLibraryWorks } from './libraryWorks';
+import { orderVolumes } from './orderVolumes';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/catalogue/snapshot.json');
 const OPTION_NAMES = ['bibliography', 'texts', 'char-counts', 'popularity', 'library'] as const;
@@ -50,7 +51,7 @@ function buildSnapshot(): void {
     popularityRank: ranks.get(work.id) ?? null,
   }));
   const snapshot = encodeSnapshot({
-    works: [...library.works, ...archiveWorks],
+    works: [...library.works, ...orderVolumes(archiveWorks)],
     authors: [...archive.authors, ...library.authors],
     featuredWorkIds: selectFeaturedWorkIds(archiveWorks),
   });

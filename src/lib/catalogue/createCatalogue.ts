@@ -4,7 +4,7 @@ import { createRowSearch } from './searchIndex';
 import { decodeAuthor, decodeWork, type Snapshot } from './snapshot';
 import type { Author, Catalogue, Work } from './types';
 
-const MAX_MATCHED_AUTHOR_COUNT = 3;
+const MAX_MATCHED_AUTHOR_COUNT = 2;
 
 function splitIds(column: string): { ids: string[]; rowsById: Map<string, number> } {
   const ids = column.split('\n').slice(0, -1);

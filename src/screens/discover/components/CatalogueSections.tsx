@@ -38,7 +38,7 @@ export function CollectionSection({ collectionId, layout }: CollectionSectionPro
       {layout === 'covers' ? (
         <CoverRow works={works} />
       ) : (
-        works.map(work => <WorkRow key={work.id} work={work} />)
+        works.map(work => <WorkRow key={work.id} work={work} isBrief />)
       )}
     </>
   );

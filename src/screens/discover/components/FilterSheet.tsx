@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -63,9 +63,9 @@ function FilterForm({ name, search, onClose }: FilterFormProps) {
   const { filters, result, setFilters, searchWithFilters } = search;
   const values: FilterValue[] = FILTER_VALUES[name];
   const selectedValues: FilterValue[] = filters[name];
-  // The query and the other filters cannot change while the sheet is open.
-  const [workCounts] = useState(() =>
-    values.map(value => searchWithFilters({ ...filters, [name]: [value] }).workIds.length),
+  const workCounts = useMemo(
+    () => values.map(value => searchWithFilters({ ...filters, [name]: [value] }).workIds.length),
+    [filters, name, searchWithFilters, values],
   );
   const selectValues = (newValues: FilterValue[]) => setFilters({ ...filters, [name]: newValues });
   const toggleValue = (toggledValue: FilterValue) =>

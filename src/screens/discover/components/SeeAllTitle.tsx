@@ -7,7 +7,11 @@ export function SeeAllTitle({ title, onSeeAll }: { title: string; onSeeAll(): vo
   const strings = useStrings(discoverStrings);
   return (
     <SectionTitle title={title}>
-      <TextButton label={strings.seeAll} onPress={onSeeAll} />
+      <TextButton
+        label={strings.seeAll}
+        accessibilityLabel={`${strings.seeAll}: ${title}`}
+        onPress={onSeeAll}
+      />
     </SectionTitle>
   );
 }

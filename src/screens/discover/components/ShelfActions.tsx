@@ -12,7 +12,6 @@ import {
   selectReadingState,
   updateReadingState,
 } from '../../../store/librarySlice';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const SHELF_ICONS = { daily: 'calendar', setAside: 'archive' } as const;
 const SHELVES = ['daily', 'setAside'] as const;
@@ -24,7 +23,6 @@ export function ShelfActions({ workId }: { workId: string }) {
   const { undo } = useStrings(commonStrings);
   const showNotice = useShowNotice();
   const readingState = useAppSelector(state => selectReadingState(state, workId));
-  const isNarrow = useIsNarrow();
 
   async function applyChange(change: AppThunk<Promise<boolean>>, message: string) {
     const revert = readingState
@@ -45,7 +43,7 @@ export function ShelfActions({ workId }: { workId: string }) {
   }
 
   return (
-    <View className={`gap-2.5 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
+    <View className="flex-row flex-wrap gap-2.5">
       {SHELVES.map(shelf => {
         const isOnShelf = readingState?.shelf === shelf;
         return (
@@ -56,7 +54,7 @@ export function ShelfActions({ workId }: { workId: string }) {
             icon={isOnShelf ? 'check' : SHELF_ICONS[shelf]}
             label={isOnShelf ? strings[shelf].added : strings[shelf].add}
             onPress={() => toggleShelf(shelf)}
-            className={isNarrow ? '' : 'flex-1'}
+            className="min-w-[47%] grow"
           />
         );
       })}

@@ -17,6 +17,8 @@ import { useWorkFacts } from '../hooks/useWorkFacts';
 import { COVER_ROW_WORK_COUNT, CoverRow } from './CoverRow';
 import { DownloadControl } from './DownloadControl';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TodaysBook() {
   const strings = useStrings(discoverStrings);
   const { formatDay } = useStrings(formats);
@@ -37,7 +39,7 @@ export function TodaysBook() {
       <View className="shrink grow justify-between gap-2">
         <RowPressable onPress={openDetail} className="gap-0.5">
           <Typography variant="caption" font="semibold" color="foregroundSubtle">
-            {joinFacts([strings.todaysBook, formatDay(today)])}
+            {joinFacts([strings.todaysBook, formatDay(today).replace(' ', NO_BREAK_SPACE)])}
           </Typography>
           <Typography variant="statement" font="minchoBold" numberOfLines={2}>
             {work.title}

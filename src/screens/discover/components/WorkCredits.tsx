@@ -9,19 +9,28 @@ import { Typography } from '../../../components/Typography';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import type { Work } from '../../../lib/catalogue/types';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+
+const MAX_SINGLE_LINE_LENGTH = 14;
+
+/** Moves the closing parenthetical of a long edition to its own line, rather than wrapping inside it. */
+function breakBeforePublisher(edition: string): string {
+  return edition.length > MAX_SINGLE_LINE_LENGTH ? edition.replace(/（[^（]+）$/, '\n$&') : edition;
+}
 
 function CreditRow({
   label,
   value,
   children,
 }: PropsWithChildren<{ label: string; value: string }>) {
+  const isNarrow = useIsNarrow();
   return (
     <>
       <View accessible className="min-h-touchTarget flex-row items-center gap-2 px-gutter py-3">
-        <Typography color="foregroundSubtle" className="mr-3 max-w-[45%]">
-          {label}
-        </Typography>
-        <Typography className="flex-1 text-right">{value}</Typography>
+        <View className={`flex-1 ${isNarrow ? 'flex-col' : 'flex-row items-center gap-5'}`}>
+          <Typography color="foregroundSubtle">{label}</Typography>
+          <Typography className={isNarrow ? '' : 'flex-1 text-right'}>{value}</Typography>
+        </View>
         {children}
       </View>
       <Hairline />
@@ -39,7 +48,7 @@ export function WorkCredits({ work }: { work: Work }) {
   return (
     <>
       <SectionTitle title={strings.title} />
-      <CreditRow label={strings.sourceEdition} value={work.sourceEdition || strings.notRecorded} />
+      <CreditRow label={strings.sourceEdition} value={breakBeforePublisher(work.sourceEdition)} />
       {work.translator !== '' && <CreditRow label={strings.translator} value={work.translator} />}
       <CreditRow label={strings.inputter} value={inputter || strings.notRecorded} />
       {work.source === 'archive' && (

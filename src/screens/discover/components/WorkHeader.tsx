@@ -16,6 +16,8 @@ import { usePushScreen } from '../hooks/usePushScreen';
 import { useWorkFacts } from '../hooks/useWorkFacts';
 
 const MAX_LARGE_TITLE_LENGTH = 12;
+/** A longer title and subtitle go below the cover. */
+const MAX_SIDE_TEXT_LENGTH = 24;
 
 /** One link for the author, each co-author and the translator. */
 function ContributorLinks({ work }: { work: Work }) {
@@ -65,7 +67,9 @@ function WorkStats({ work }: { work: Work }) {
 
 export function WorkHeader({ work }: { work: Work }) {
   const strings = useStrings(discoverStrings);
-  const layout = useIsNarrow() ? 'flex-col' : 'flex-row items-end';
+  const isStacked =
+    useIsNarrow() || work.title.length + work.subtitle.length > MAX_SIDE_TEXT_LENGTH;
+  const layout = isStacked ? 'flex-col' : 'flex-row items-end';
   const titleVariant = work.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'screenTitle';
   return (
     <View className="gap-5">

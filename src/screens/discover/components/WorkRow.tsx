@@ -14,7 +14,13 @@ import { joinFacts } from '../formatFacts';
 import { usePushScreen } from '../hooks/usePushScreen';
 import { useWorkFacts } from '../hooks/useWorkFacts';
 
-export const WorkRow = memo(function Row({ work }: { work: Work }) {
+interface WorkRowProps {
+  work: Work;
+  /** Omits the source edition, in a list that has one edition of each work. */
+  isBrief?: boolean;
+}
+
+export const WorkRow = memo(function Row({ work, isBrief }: WorkRowProps) {
   const strings = useStrings(discoverStrings);
   const { openWorkDetail } = usePushScreen();
   const { charCount, durationText, isDownloaded } = useWorkFacts(work);
@@ -36,7 +42,7 @@ export const WorkRow = memo(function Row({ work }: { work: Work }) {
     <>
       <RowPressable onPress={() => openWorkDetail(work.id)}>
         <WorkSummary work={work} caption={caption} accessory={isDownloaded && downloadedMark}>
-          {isTitleShared && (
+          {isTitleShared && !isBrief && (
             <Typography variant="caption" color="foregroundSubtle" numberOfLines={1}>
               {joinFacts([
                 work.translator && strings.formatTranslator(work.translator),
