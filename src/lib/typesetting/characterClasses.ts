@@ -2,7 +2,7 @@
 
 export const OPENING_BRACKETS = '「『（〔［｛〈《【〘〖｟〝“';
 export const CLOSING_BRACKETS = '」』）〕］｝〉》】〙〗｠〟”';
-export const COMMAS = '、，';
+const COMMAS = '、，';
 export const FULL_STOPS = '。．';
 export const MIDDLE_DOTS = '・：；';
 export const SMALL_KANA =

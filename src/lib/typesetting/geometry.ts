@@ -23,7 +23,7 @@ const HANGING_LENGTH = 0.5;
 /** In em: the text, its ruby, a gloss and a gap. */
 const MIN_GLOSS_LINE_SPACING = 2.3;
 
-export interface PageGeometryInput {
+interface PageGeometryInput {
   window: { width: number; height: number };
   insets: { top: number; right: number; bottom: number; left: number };
   pixelRatio: number;

@@ -18,10 +18,10 @@ function getDistance(point: Point, rect: Rect): number {
 }
 
 function findNearestCell(page: Page, point: Point): Cell | null {
-  // The ruby's side of a column counts as part of it.
+  // A column whose character or ruby is under the point comes before any that is merely near.
   const getLineDistance = ({ cells, laneRects }: PageLine) =>
-    laneRects.some(rect => getDistance(point, rect) === 0)
-      ? 0
+    [...cells, ...laneRects].some(rect => getDistance(point, rect) === 0)
+      ? -1
       : getDistanceToRect(point, getBoundingRect(cells)).x;
   const textLines = page.lines.filter(({ cells }) => cells.length > 0);
   const line = findMinimum(textLines, getLineDistance);

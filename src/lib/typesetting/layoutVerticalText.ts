@@ -7,7 +7,7 @@ import type { FontFace, Rule, TextMetrics, TextRun } from './types';
 
 const ELLIPSIS = '…';
 
-export interface VerticalTextInput {
+interface VerticalTextInput {
   text: string;
   face: FontFace;
   fontSize: number;
@@ -18,7 +18,7 @@ export interface VerticalTextInput {
   pixelRatio: number;
 }
 
-export interface VerticalTextLayout {
+interface VerticalTextLayout {
   width: number;
   height: number;
   runs: TextRun[];

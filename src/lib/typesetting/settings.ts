@@ -30,8 +30,6 @@ export const SPACING_PRESETS = {
   wide: { lineSpacing: 2.1, charSpacing: 0.1 },
 } as const;
 
-export type SpacingPreset = keyof typeof SPACING_PRESETS;
-
 export const DEFAULT_TYPE_SETTINGS: TypeSettings = {
   typeface: 'mincho',
   size: 18,

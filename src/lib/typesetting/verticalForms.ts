@@ -1,7 +1,7 @@
 import { SMALL_KANA } from './characterClasses';
 import type { RunOrientation } from './types';
 
-export interface VerticalForm {
+interface VerticalForm {
   glyph: string;
   orientation: RunOrientation;
   /** How far the glyph moves up and right, in em. */

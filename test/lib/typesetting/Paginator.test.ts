@@ -27,6 +27,12 @@ test('a heading is not left alone at the end of a page', async () => {
   expect(await countLinesByPage(markup)).toEqual([COLUMN_COUNT - 2, 3]);
 });
 
+test.each([12, 18, 32])('at size %i a caption is on the page of its figure', async size => {
+  const markup = 'あ\n［＃地図（fig1_01.png、横900×縦900）入る］\n峠［＃「峠」はキャプション］';
+  const pages = await listPages(createPaginator(markup, getPhoneGeometry({ size })));
+  expect(pages.at(-1)?.tapTargets).toHaveLength(1);
+});
+
 test('blank lines before a page break make no blank page', async () => {
   const markup = `${createLines(COLUMN_COUNT)}\n\n［＃改ページ］\nい`;
   expect(await countLinesByPage(markup)).toHaveLength(2);

@@ -14,7 +14,7 @@ export interface RunStyle {
   isItalic?: boolean;
 }
 
-export interface LabelArea {
+interface LabelArea {
   x: number;
   top: number;
   length: number;

@@ -3,8 +3,8 @@ import { getRubySize } from '../lengths';
 import type { TextMetrics } from '../types';
 import { Flag, type MeasuredParagraph } from './MeasuredParagraph';
 
-/** The share of the block's width that a figure can take; the rest is for its caption. */
-const MAX_FIGURE_WIDTH_RATIO = 0.8;
+/** The columns that a figure leaves free for its caption. */
+const CAPTION_COLUMN_COUNT = 2;
 
 /** In pixels, for a figure whose size the source omits. */
 const DEFAULT_FIGURE_SIDE = 320;
@@ -18,7 +18,10 @@ export const BOX_PADDING = 0.2;
 export function getFigureSize(figure: AnnotationOf<'figure'>, metrics: TextMetrics) {
   const width = figure.width || DEFAULT_FIGURE_SIDE;
   const height = figure.height || DEFAULT_FIGURE_SIDE;
-  const maxWidth = (metrics.blockWidth - metrics.outerLaneWidth) * MAX_FIGURE_WIDTH_RATIO;
+  const maxWidth = Math.max(
+    metrics.blockWidth / 2,
+    metrics.blockWidth - CAPTION_COLUMN_COUNT * metrics.linePitch,
+  );
   const scale =
     Math.max(width, height) <= MAX_GLYPH_IMAGE_SIDE
       ? metrics.fontSize / Math.max(width, height)
@@ -27,7 +30,7 @@ export function getFigureSize(figure: AnnotationOf<'figure'>, metrics: TextMetri
 }
 
 /** The marks of one character: okurigana on the right and the order mark on the left, below it. */
-export interface KuntenGroup {
+interface KuntenGroup {
   index: number;
   okurigana: string;
   order: string;

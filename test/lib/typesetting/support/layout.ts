@@ -40,7 +40,7 @@ export function getLineTexts(markup: string, rowCount: number): string[] {
   );
 }
 
-export interface GlyphBox extends Rect {
+interface GlyphBox extends Rect {
   text: string;
   run: TextRun;
 }
