@@ -11,7 +11,7 @@ import type { Page, PageGeometry } from './types';
 const CACHED_PAGE_COUNT = 12;
 
 /** Checked after each page, so it is well below the 8 ms that a slice may take. */
-const COUNT_SLICE_DURATION_MS = 4;
+const COUNT_SLICE_DURATION_MS = 3;
 
 /** The user waits for a jump, so it takes longer slices than the count. */
 const JUMP_SLICE_DURATION_MS = 48;
