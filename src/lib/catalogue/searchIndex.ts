@@ -10,7 +10,7 @@ interface SearchIndex {
   workCount: number;
 }
 
-export interface RowMatches {
+interface RowMatches {
   /** In display order. */
   workRows: number[];
   authorRows: number[];

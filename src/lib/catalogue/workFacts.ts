@@ -3,7 +3,7 @@ import type { Era, LengthBand } from './types';
 const CHARS_PER_MINUTE = 500;
 
 /** A year in which the era changed belongs to the era that covers most of it. */
-export const ERA_START_YEARS = { meiji: 1868, taisho: 1912, showa: 1927, postwar: 1946 } as const;
+const ERA_START_YEARS = { meiji: 1868, taisho: 1912, showa: 1927, postwar: 1946 } as const;
 
 const MAX_SHORT_MINUTES = 20;
 const MAX_MEDIUM_MINUTES = 120;

@@ -19,8 +19,6 @@ const SECTIONS = [
   <CollectionSection key="library" collectionId="library" layout="covers" />,
 ];
 
-const NO_SCROLL_ANCHORING = { disabled: true };
-
 const renderSection = ({ item }: { item: ReactElement }) => item;
 const getSectionKey = (section: ReactElement) => String(section.key);
 
@@ -35,7 +33,7 @@ export const DiscoverSections = memo(function Sections() {
       renderItem={renderSection}
       keyExtractor={getSectionKey}
       getItemType={getSectionKey}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={BottomSpacer}

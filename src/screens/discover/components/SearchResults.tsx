@@ -17,7 +17,6 @@ import { WorkRow } from './WorkRow';
 
 /** FlashList lays out every item of its data, so a long result is handed over a page at a time. */
 const PAGE_SIZE = 50;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const renderWork = ({ item }: { item: Work }) => <WorkRow work={item} />;
 
@@ -101,7 +100,7 @@ export function SearchResults({ search, description }: SearchResultsProps) {
       renderItem={renderWork}
       onEndReached={showNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<ResultsHeader search={search} description={description} />}

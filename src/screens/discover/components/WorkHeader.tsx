@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { BookCover } from '../../../components/BookCover';
 import { LineIcon } from '../../../components/LineIcon';
+import { MenuRow } from '../../../components/MenuRow';
 import { RowPressable } from '../../../components/RowPressable';
 import { StatRow } from '../../../components/StatRow';
 import { Typography } from '../../../components/Typography';
@@ -44,7 +45,9 @@ function ContributorLinks({ work }: { work: Work }) {
               ? strings.formatTranslator(name)
               : name}
           </Typography>
-          <LineIcon name="chevronRight" size="small" color="foregroundSubtle" />
+          <View>
+            <LineIcon name="chevronRight" size="small" color="foregroundSubtle" />
+          </View>
         </RowPressable>
       ))}
     </View>
@@ -52,16 +55,22 @@ function ContributorLinks({ work }: { work: Work }) {
 }
 
 function WorkStats({ work }: { work: Work }) {
-  const { stats, unknown } = useStrings(discoverStrings);
+  const { stats: labels, unknown } = useStrings(discoverStrings);
   const { charCount, durationText } = useWorkFacts(work);
-  return (
-    <StatRow
-      stats={[
-        { label: stats.year, value: String(work.year ?? unknown) },
-        { label: stats.charCount, value: charCount === null ? unknown : formatCount(charCount) },
-        { label: stats.duration, value: durationText ?? unknown },
-      ]}
-    />
+  const isNarrow = useIsNarrow();
+  const stats = [
+    { label: labels.year, value: String(work.year ?? unknown) },
+    { label: labels.charCount, value: charCount === null ? unknown : formatCount(charCount) },
+    { label: labels.duration, value: durationText ?? unknown },
+  ];
+  return isNarrow ? (
+    <View>
+      {stats.map(stat => (
+        <MenuRow key={stat.label} {...stat} />
+      ))}
+    </View>
+  ) : (
+    <StatRow stats={stats} />
   );
 }
 
