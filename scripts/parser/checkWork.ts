@@ -7,6 +7,8 @@ const LEGEND_PATTERN =
   /^(?:[［【].*(?:表記|記号).*[］】]|《》：|［＃］：)(?:.*\n){1,80}?[-=]{8,}\s*$/m;
 const LEGEND_SEARCH_LENGTH = 2_000;
 const INNERMOST_ANNOTATION_PATTERN = /※?［[^［］\n]*］/g;
+/** A character that the following annotation replaces with a coded one. */
+const SUBSTITUTION_PATTERN = /(.)［＃「\1」は[^［］\n]*、[12]-\d+-\d+］/g;
 const RUBY_PATTERN = /《[^《》\n]*》/g;
 const NON_JAPANESE_PATTERN = /[^ぁ-んァ-ン一-龠]+/g;
 const GAIJI_CODE_PATTERN = /、(?:第[34]水準[12]-\d+-\d+|U\+[0-9A-F]{4,5})(?=[、］]|$)/g;
@@ -23,7 +25,10 @@ function removeMarkup(source: string): string {
 
 /** Returns the source text from the first kana or kanji that the document lacks, if any. */
 function findLostText(source: string, { headerLines, paragraphs }: WorkDocument): string | null {
-  const expectedText = removeMarkup(source).replace(NON_JAPANESE_PATTERN, '');
+  const expectedText = removeMarkup(source.replace(SUBSTITUTION_PATTERN, '')).replace(
+    NON_JAPANESE_PATTERN,
+    '',
+  );
   const text = [...headerLines, ...paragraphs.map(paragraph => paragraph.text)].join('');
   let offset = 0;
   for (let index = 0; index < expectedText.length; index += 1) {

@@ -30,6 +30,7 @@ export class ParagraphBuilder {
   private readonly annotations: Annotation[] = [];
   /** Each start is the earliest possible one until build. */
   private readonly implicitRubies: Annotation[] = [];
+  private readonly namedBases = new Map<Annotation, string>();
   private readonly backReferences: BackReference[] = [];
   private explicitBaseStart: number | null = null;
   private lastRubyEnd: number;
@@ -94,16 +95,15 @@ export class ParagraphBuilder {
     return true;
   }
 
-  /** Returns false unless a ruby without ｜ ends at the current offset and baseLength fits. */
-  setRubyBaseLength(baseLength: number): boolean {
+  /** Returns false unless a ruby without ｜ ends at the current offset and base fits before it. */
+  nameRubyBase(base: string): boolean {
     const ruby = this.implicitRubies[this.implicitRubies.length - 1];
-    const start = this.offset - baseLength;
-    if (ruby?.end !== this.offset || baseLength === 0 || start < this.previousRubyEnd) {
-      return false;
+    const isApplicable =
+      ruby?.end === this.offset && base !== '' && this.offset - base.length >= this.previousRubyEnd;
+    if (isApplicable) {
+      this.namedBases.set(ruby, base);
     }
-    ruby.start = start;
-    this.implicitRubies.pop();
-    return true;
+    return isApplicable;
   }
 
   /** Annotates the text from start to the current offset. */
@@ -119,7 +119,11 @@ export class ParagraphBuilder {
     const { start, annotations } = this;
     const text = this.pieces.join('');
     for (const ruby of this.implicitRubies) {
-      ruby.start = start + findRubyBase(text, ruby.start - start, ruby.end - start);
+      const base = this.namedBases.get(ruby);
+      ruby.start =
+        base && text.endsWith(base, ruby.end - start)
+          ? ruby.end - base.length
+          : start + findRubyBase(text, ruby.start - start, ruby.end - start);
     }
     for (const { target, style, offset, onTargetMissing } of this.backReferences) {
       const searchStart = Math.max(start, offset - TARGET_SEARCH_LENGTH);

@@ -14,7 +14,7 @@ export type Command =
   | { type: 'styleTarget'; target: Target; style: AnnotationStyle }
   | { type: 'replaceTarget'; target: Target; replacement: string }
   /** Corrects the extent of the ruby that ends at the current offset. */
-  | { type: 'setRubyBase'; baseLength: number }
+  | { type: 'nameRubyBase'; base: string }
   /** An annotation with an empty range at the current offset. */
   | { type: 'insertMark'; style: AnnotationStyle }
   | { type: 'insertFigure'; style: AnnotationStyle }
@@ -29,6 +29,7 @@ type AnnotationParser = (content: string) => Command[] | null;
 const ORDER_MARK_PATTERN = /^(?:[一二三四五六七八九十上中下甲乙丙丁天地人][レ一二]?|レ)$/;
 const OKURIGANA_PATTERN = /^（([^（）]+)）$/;
 const FIGURE_PATTERN = /（([\w-]+\.png)(?:、横(\d*)×縦(\d*))?）入る。?$/;
+const CAPTIONED_FIGURE_PATTERN = /^「(.+)」のキャプション付きの/;
 const PAGE_BREAK_PATTERN = /^改(?:ページ|頁|丁|段|見開き右?)(?:、(.+))?$/;
 const SIDE_TEXT_PATTERN = /^「(.+)」(に|の左に)(?:「(.+)」|(ママ))の?(ルビ|注記|傍記)$/;
 const SIDE_TEXT_END_PATTERN = /^(左に)?「(.+)」の(ルビ|注記)付き終わり$/;
@@ -77,7 +78,8 @@ export const parseFigure: AnnotationParser = content => {
     return null;
   }
   const [, fileName, width, height] = match;
-  const description = getPlainText(content.slice(0, match.index));
+  const subject = content.slice(0, match.index);
+  const description = getPlainText(CAPTIONED_FIGURE_PATTERN.exec(subject)?.[1] ?? subject);
   const size = Number(width) && Number(height) ? { width: +width, height: +height } : {};
   return [{ type: 'insertFigure', style: { kind: 'figure', fileName, description, ...size } }];
 };
@@ -109,7 +111,7 @@ const parseSideText: AnnotationParser = content => {
 
 const parseRubyBase: AnnotationParser = content => {
   const match = RUBY_BASE_PATTERN.exec(content);
-  return match && [{ type: 'setRubyBase', baseLength: getPlainText(match[1]).length }];
+  return match && [{ type: 'nameRubyBase', base: getPlainText(match[1]) }];
 };
 
 const parseBackReference: AnnotationParser = content => {

@@ -111,8 +111,8 @@ class LineParser {
           this.keepAsNote(content);
         }
         break;
-      case 'setRubyBase':
-        if (!builder.setRubyBaseLength(command.baseLength)) {
+      case 'nameRubyBase':
+        if (!builder.nameRubyBase(command.base)) {
           this.addNote(content);
         }
         break;

@@ -9,7 +9,7 @@ const JIS_ROWS: Record<string, string | undefined> = jisX0213;
 
 // A code is a field of its own. Inside a description it names a component of the character.
 const JIS_CODE_PATTERN =
-  /(?:^|[、，,」）\s])(?:第[34３４三四]水準|面区点番号)?\s*([12])-0?(\d{1,2})-(\d{1,2})(?=」?$|[、，,\s]|に包摂)/;
+  /(?:^|[、，,」）\s])(?:第[34３４三四]水準|面区点番号)?\s?([12])-0?(\d{1,2})-(\d{1,2})(?=」?$|[、，,\s]|に包摂)/;
 const UNICODE_PATTERN = /(?:^|[、，,」）\s])(?:U\+|UCS-|unicode)([0-9A-F]{4,5})(?=$|[、，,\s])/i;
 const NESTED_ANNOTATION_PATTERN = /［.*］/;
 const PRINTABLE_PATTERN = /^[^\p{Cc}\p{Cs}\p{Zl}\p{Zp}\uFFFC]$/u;

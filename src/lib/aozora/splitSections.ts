@@ -11,13 +11,17 @@ const COLOPHON_SEARCH_LINE_COUNT = 40;
 
 const RULE_PATTERN = /^[-=]{8,}\s*$/;
 const NAME_PATTERN = /^[^\s、。［「]{2,12}$/;
-const LEGEND_LINE_PATTERN = /^[［【].*(?:表記|記号).*[］】]|^(?:《》|［＃］|｜|〔〕|〳〵)\s*[：:]/;
-const BODY_END_MARKER = '［＃本文終わり］';
+const LEGEND_LINE_PATTERN =
+  /^[［【].{0,20}(?:表記|記号).{0,20}[］】]|^(?:《》|［＃］|｜|〔〕|〳〵)\s*[：:]/;
 const IRREGULAR_COLOPHON_PATTERN =
   /^[-=\s]*(?:(?:翻訳の)?[底定]本(?:の親本|・初出)?[「『:：]|(?:テキスト)?入力者?[:：]|入力者注$)/;
 
 function isBlank(line: string | undefined): boolean {
   return line?.trim() === '';
+}
+
+function isBodyEndMarker(line: string): boolean {
+  return line.trim() === '［＃本文終わり］';
 }
 
 function trimBlankLines(lines: string[]): string[] {
@@ -55,7 +59,7 @@ function removeLegend(lines: string[]): string[] {
 }
 
 function findColophonStart(lines: string[]): number {
-  const markerIndex = lines.indexOf(BODY_END_MARKER);
+  const markerIndex = lines.findIndex(isBodyEndMarker);
   const start = markerIndex >= 0 ? markerIndex : lines.findIndex(line => line.startsWith('底本：'));
   if (start >= 0) {
     return start;
@@ -75,7 +79,7 @@ export function splitSections(fileLines: string[]): WorkSections {
     headerLines: lines.slice(0, headerEnd).filter(line => !isBlank(line)),
     bodyLines: trimBlankLines(textLines.slice(0, colophonStart)),
     colophonLines: trimBlankLines(
-      textLines.slice(colophonStart).filter(line => line !== BODY_END_MARKER),
+      textLines.slice(colophonStart).filter(line => !isBodyEndMarker(line)),
     ),
   };
 }

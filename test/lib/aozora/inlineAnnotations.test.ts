@@ -137,6 +137,12 @@ test.each([
   ]);
 });
 
+test('a captioned figure is described by its caption', () => {
+  expect(
+    describeMarkup('［＃「月」のキャプション付きの図（fig1_01.png）入る］').annotations,
+  ).toMatchObject([{ description: '月' }]);
+});
+
 test.each([
   '「岬」は底本では「崎」',
   'ルビの「みさき」はママ',

@@ -29,6 +29,11 @@ describe('the base of a ruby', () => {
     ['the text after an annotation', '山［＃「山」に傍点］道《みち》', '道'],
     ['a figure', 'の［＃印（fig1_01.png）入る］《しるし》', '\uFFFC'],
     ['the text that a note names', 'の飛び魚《とびうお》［＃ルビは「飛び魚」にかかる］', '飛び魚'],
+    [
+      'unchanged by a note that names other text',
+      '𠂉魚《うお》［＃ルビは「の魚」にかかる］',
+      '𠂉魚',
+    ],
   ])('is %s', (_name, markup, expectedBase) => {
     expect(listRubies(markup).map(([base]) => base)).toEqual([expectedBase]);
   });
