@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { FindBookState } from '../../components/FindBookState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -15,7 +16,6 @@ import { commonStrings } from '../../i18n/common';
 import { libraryStrings } from '../../i18n/library';
 import { HIGHLIGHT_COLORS, type Highlight, type HighlightColor } from '../../lib/reading/types';
 import { highlightColors } from '../../theme/tokens';
-import { FindBookState } from './components/FindBookState';
 import { GroupedList } from './components/GroupedList';
 import { HighlightRow } from './components/HighlightRow';
 

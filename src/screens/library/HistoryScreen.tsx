@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { ErrorState } from '../../components/EmptyState';
+import { FindBookState } from '../../components/FindBookState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -16,7 +17,6 @@ import { getHistoryWindow } from '../../lib/plan/planRules';
 import type { Session } from '../../lib/reading/types';
 import { addDays, type LocalDate } from '../../lib/time/localDate';
 import { selectEntitlement } from '../../store/planSlice';
-import { FindBookState } from './components/FindBookState';
 import { GroupedList } from './components/GroupedList';
 import { HiddenHistoryRow } from './components/HiddenHistoryRow';
 import { HistoryOverview } from './components/HistoryOverview';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from '../../components/EmptyState';
+import { FindBookState } from '../../components/FindBookState';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -9,7 +10,6 @@ import { TabTitleBar } from '../../components/TitleBar';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../i18n/common';
 import { wordsStrings } from '../../i18n/words';
-import { FindBookState } from '../library/components/FindBookState';
 import { ExportButton } from './components/ExportButton';
 import { WordList } from './components/WordList';
 import { useWordQuota } from './useWordQuota';

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
+import { FindBookState } from '../../../components/FindBookState';
 import type { IconName } from '../../../components/iconPaths';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Typography } from '../../../components/Typography';
@@ -13,7 +14,6 @@ import { selectDownloads } from '../../../store/downloadsSlice';
 import { selectReadingStates } from '../../../store/librarySlice';
 import { listLibraryItems, sumByteCounts, type LibrarySegment } from '../libraryItems';
 import { useDownloadDeletion } from '../useDownloadDeletion';
-import { FindBookState } from './FindBookState';
 import { LibraryRow } from './LibraryRow';
 import { TodayStatement } from './TodayStatement';
 

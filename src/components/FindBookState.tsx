@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { EmptyState } from '../../../components/EmptyState';
-import type { IconName } from '../../../components/iconPaths';
-import { useStrings } from '../../../hooks/useStrings';
-import { libraryStrings } from '../../../i18n/library';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './iconPaths';
+import { useStrings } from '../hooks/useStrings';
+import { libraryStrings } from '../i18n/library';
 
 /** An empty state whose next action is Discover. */
 export function FindBookState({ icon, message }: { icon: IconName; message: string }) {
