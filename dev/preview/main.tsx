@@ -1,6 +1,5 @@
 // The preview's entry point: the counterpart of index.js, with stand-ins as the services.
 import { createRoot } from 'react-dom/client';
-import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
 import { createFakeClock } from '../fakes/fakeClock';
 import { loadReturningReader } from '../returningReader';
@@ -8,6 +7,7 @@ import { createScenario, parseScenarioSettings } from '../scenario';
 import { createPreviewServices } from './createPreviewServices';
 import { Panel } from './panel/Panel';
 import type { Preview } from './Preview';
+import { applySystemSettings } from './systemSettings';
 
 const SEEDED_KEY = 'preview.isSeeded';
 
@@ -25,9 +25,7 @@ async function startPreview(): Promise<void> {
     localStorage.setItem(SEEDED_KEY, 'true');
   }
 
-  // react-native-web reports a screen reader in every browser.
-  AccessibilityInfo.isScreenReaderEnabled = async () => false;
-  document.body.dataset.text = scenario.settings.text;
+  applySystemSettings(scenario.settings);
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 
   const panelElement = window.parent.document.getElementById('panel');

@@ -14,6 +14,7 @@ import { createAppServices } from '../../src/store/appServices';
 import { createStore } from '../../src/store/createStore';
 import { loadUserData } from '../../src/store/launchThunks';
 import { refreshEntitlement } from '../../src/store/planSlice';
+import { createFakeDictionaryDatabase } from '../fakes/fakeDictionary';
 
 export const TEST_START_TIME = new Date('2030-04-10T09:00').getTime();
 
@@ -38,7 +39,7 @@ export async function createMemoryStorage(databaseBytes?: Uint8Array): Promise<S
     },
     databaseProvider: {
       openUserDatabase: async () => database,
-      openDictionaryDatabase: rejectMissingService('databaseProvider'),
+      openDictionaryDatabase: createFakeDictionaryDatabase,
     },
   };
 }
