@@ -1,14 +1,17 @@
+import { createCandidateRanker } from '../../src/lib/ai/model/rankCandidates';
 import { lookupWord } from '../../src/lib/dictionary/lookupWord';
 import type { Ruby } from '../../src/lib/dictionary/types';
 import { KANJI_CHARACTERS } from '../../src/lib/japanese/scripts';
 import { memoizeAsync } from '../../src/lib/memoizeAsync';
 import { openBundledDictionary } from '../dictionary/openDictionary';
+import { loadBundledModel } from '../shared/nodeInferenceRuntime';
 
 interface LookupRequest {
   sentence: string;
   offset: number;
   /** A string is the reading of the run of kanji at offset. */
   ruby?: string | Ruby | Ruby[] | null;
+  isModelEnabled?: boolean;
 }
 
 const KANJI_RUN_PATTERN = new RegExp(`[${KANJI_CHARACTERS}]+`, 'gu');
@@ -26,7 +29,13 @@ function getRubies({ sentence, offset, ruby }: LookupRequest): Ruby[] {
 
 export async function handleRequest(request: LookupRequest) {
   const passage = { text: request.sentence, rubies: getRubies(request) };
-  const [candidate] = await lookupWord(await getDictionary(), { passage, offset: request.offset });
+  const [candidate] = await lookupWord(await getDictionary(), {
+    passage,
+    offset: request.offset,
+    reorderCandidates: request.isModelEnabled
+      ? createCandidateRanker(await loadBundledModel())
+      : undefined,
+  });
   if (!candidate) {
     return null;
   }
