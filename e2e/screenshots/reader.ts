@@ -1,18 +1,19 @@
-import { expect } from '@playwright/test';
 import { commonStrings } from '../../src/i18n/common';
+import { discoverStrings } from '../../src/i18n/discover';
 import { readerStrings } from '../../src/i18n/reader';
-import { pressButton, selectTab } from '../support/app';
-import { startReading } from '../support/discover';
+import { pressButton, selectTab, updateScenario } from '../support/app';
+import { downloadWork, startReading } from '../support/discover';
 import {
   closeSheet,
   dragSlider,
-  getCurrentSlide,
   getPageCount,
   openSampleWork,
   openToolbar,
   openToolbarSheet,
   selectText,
+  tapElement,
   turnPages,
+  turnUntilVisible,
   waitForPage,
 } from '../support/reader';
 import type { Scene } from './scene';
@@ -68,7 +69,7 @@ export const scenes: Scene[] = [
       await capture('reader-search-empty');
       await page.getByRole('searchbox').last().fill('手紙');
       await capture('reader-search');
-      await page.getByTestId('passage-row').first().click();
+      await page.getByTestId('passage-row').nth(1).click();
       await capture('reader-search-match');
     },
   },
@@ -76,17 +77,27 @@ export const scenes: Scene[] = [
     name: 'reader-figure',
     async run({ page, language, capture }) {
       await openSampleWork(page, '月をはかる子ども', language);
-      const figure = getCurrentSlide(page).getByTestId('page-figure');
-      await expect(async () => {
-        if (!(await figure.isVisible())) {
-          await turnPages(page, 1);
-        }
-        await expect(figure).toBeVisible({ timeout: 1000 });
-      }).toPass();
+      const figure = await turnUntilVisible(page, 'page-figure');
       await capture('reader-figure');
-      const { x, y, width, height } = (await figure.boundingBox())!;
-      await page.mouse.click(x + width / 2, y + height / 2);
+      await tapElement(page, figure);
       await capture('reader-figure-enlarged');
+    },
+  },
+  {
+    name: 'reader-opening',
+    async run({ page, language, capture }) {
+      const strings = discoverStrings[language].download;
+      await downloadWork(page, '雨やどりの門', language);
+      await page.evaluate(() =>
+        window.preview.services.fileStore.removePath('works/900001/chunk-0.json'),
+      );
+      await pressButton(page, strings.read);
+      const downloadButton = page.getByRole('button', { name: strings.again });
+      await downloadButton.waitFor();
+      await capture('reader-damaged');
+      await updateScenario(page, { download: 'slow' });
+      await downloadButton.click();
+      await capture('reader-downloading');
     },
   },
 ];

@@ -1,10 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { commonStrings } from '../../src/i18n/common';
+import { discoverStrings } from '../../src/i18n/discover';
 import { readerStrings } from '../../src/i18n/reader';
+import type { Anchor } from '../../src/lib/document/types';
 import type { Language } from '../../src/lib/preferences/preferences';
 import type { Point } from '../../src/lib/typesetting/types';
 import { pressButton } from './app';
-import { startReading } from './discover';
+import { openWorkDetail, startReading } from './discover';
 
 /** Longer than the reader's long-press delay. */
 const HOLD_MS = 600;
@@ -171,4 +173,51 @@ export async function selectText(page: Page, fromText: string, toText = fromText
 export async function tapText(page: Page, text: string): Promise<void> {
   const [{ x, y }] = await findTextPoints(page, text);
   await page.mouse.click(x, y);
+}
+
+/** From a fresh launch of an app that has started title, opens it at its saved position. */
+export async function resumeWork(page: Page, title: string): Promise<void> {
+  await openWorkDetail(page, title);
+  await pressButton(page, discoverStrings.en.continueReading);
+}
+
+/** Reads the persisted database, which is what a relaunch sees. */
+function readStoredAnchor(page: Page): Promise<Anchor | undefined> {
+  return page.evaluate(async () => {
+    const database = await window.preview.services.databaseProvider.openUserDatabase();
+    const sql = 'SELECT position AS offset, snippet FROM reading_states';
+    return (await database.selectRows<Anchor>(sql)).at(0);
+  });
+}
+
+export async function readStoredPosition(page: Page): Promise<number | undefined> {
+  return (await readStoredAnchor(page))?.offset;
+}
+
+/** Waits until the stored position is the start of the page on screen, and returns it. */
+export async function waitForStoredPosition(page: Page): Promise<number | undefined> {
+  const keepLetters = (text = '') => text.replace(/[^\p{Script=Han}ぁ-ん]/gu, '');
+  const opening = keepLetters(await getPageText(page)).slice(0, 8);
+  await expect
+    .poll(async () => keepLetters((await readStoredAnchor(page))?.snippet))
+    .toMatch(new RegExp(`^${opening}`));
+  return readStoredPosition(page);
+}
+
+/** Turns pages until one draws an element with testId, and returns the first such element. */
+export async function turnUntilVisible(page: Page, testId: string): Promise<Locator> {
+  const element = getCurrentSlide(page).getByTestId(testId).first();
+  const pageCount = await getPageCount(page);
+  for (let pageNumber = 2; pageNumber <= pageCount && !(await element.isVisible()); pageNumber++) {
+    await turnPages(page, 1);
+    await expectPageNumber(page, pageNumber);
+    await waitForPage(page);
+  }
+  return element;
+}
+
+/** A drawn element takes no pointer events, which Locator.click requires. */
+export async function tapElement(page: Page, element: Locator): Promise<void> {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  await page.mouse.click(x + width / 2, y + height / 2);
 }

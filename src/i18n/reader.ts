@@ -4,7 +4,7 @@ const en = {
   notDownloaded: 'This book is not on this device.',
   page: {
     formatTurnHint: (isFlipped: boolean): string =>
-      `Tap the ${isFlipped ? 'right' : 'left'} side to begin, the middle for the menu.`,
+      `Tap ${isFlipped ? 'right' : 'left'} to begin, the centre for the menu.`,
     lookupHint: 'Press and hold a word to look it up.',
     formatTranslator: (name: string) => `${name} 訳`,
     formatNumber: (pageNumber: number) => `Page ${formatCount(pageNumber)}`,

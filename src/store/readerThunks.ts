@@ -29,6 +29,8 @@ export interface WorkPosition {
   offset: number;
 }
 
+const latestPositions = new WeakMap<StoredWork, WorkPosition>();
+
 /** resolveAnchors reads the whole work, so it runs only if the text has shifted. */
 async function resolveAnchor(storedWork: StoredWork, anchor: Anchor): Promise<number> {
   const { offset, snippet } = anchor;
@@ -60,16 +62,17 @@ export function openWork(workId: string, passage?: SavedPassage): AppThunk<Promi
   };
 }
 
-/** Saves offset as the reading position. Calls take effect in their order. */
+/** Saves offset as the reading position. During rapid turns only the latest offset is written. */
 export function recordPosition(position: WorkPosition): AppThunk<Promise<boolean>> {
   const { workId, storedWork, offset } = position;
   const percent = getReadFraction(storedWork.index, offset) * 100;
-  return (dispatch, _getState, { userDatabase }) =>
-    dispatch(
-      attemptSave(() =>
-        userDatabase.runExclusive(async () =>
-          dispatch(savePosition(workId, await createAnchor(storedWork, offset), percent)),
-        ),
-      ),
-    );
+  return (dispatch, _getState, { userDatabase }) => {
+    async function writeIfLatest() {
+      if (latestPositions.get(storedWork) === position) {
+        await dispatch(savePosition(workId, await createAnchor(storedWork, offset), percent));
+      }
+    }
+    latestPositions.set(storedWork, position);
+    return dispatch(attemptSave(() => userDatabase.runExclusive(writeIfLatest)));
+  };
 }

@@ -46,7 +46,7 @@ export function ContinuousPages({ height }: { height: number }) {
       {[previous, current, next].map(
         (slide, slotIndex) =>
           slide && (
-            <View key={slideIndex + slotIndex} style={{ height }}>
+            <View key={slideIndex + slotIndex} testID="accessible-slide" style={{ height }}>
               <AccessibleSlide slide={slide} />
             </View>
           ),

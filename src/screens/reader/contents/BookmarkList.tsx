@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { useShowNotice } from '../../../components/Snackbar';
 import { Typography } from '../../../components/Typography';
@@ -37,7 +38,9 @@ export function BookmarkList() {
       onPress: () => dispatch(toggleBookmark(work.id, storedWork, page)),
     };
     return (
-      <EmptyState icon="bookmark" message={strings.noBookmarks} action={action ?? undefined} />
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState icon="bookmark" message={strings.noBookmarks} action={action ?? undefined} />
+      </ScrollView>
     );
   }
   return (

@@ -12,7 +12,7 @@ import { PassageRow } from './PassageRow';
 
 const INDENT_CLASSES = ['pl-0', 'pl-4', 'pl-8'];
 /** The rows left in view above the current one. */
-const LEADING_ROW_COUNT = 4;
+const LEADING_ROW_COUNT = 2;
 
 function createEntry(offset: number, text: string): ContentsEntry {
   return { offset, text, depth: 0, isExcerpt: false };

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Typography } from '../../../components/Typography';
 import { useStrings } from '../../../hooks/useStrings';
@@ -14,7 +14,11 @@ export function HighlightList() {
   const strings = useStrings(readerStrings).contents;
   const highlights = useHighlights();
   if (highlights.length === 0) {
-    return <EmptyState icon="highlighter" message={strings.noHighlights} />;
+    return (
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState icon="highlighter" message={strings.noHighlights} />
+      </ScrollView>
+    );
   }
   return (
     <FlashList

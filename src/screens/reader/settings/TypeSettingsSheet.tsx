@@ -4,7 +4,7 @@ import { useSheet } from '../useSheet';
 import { TypeSettingsControls } from './TypeSettingsControls';
 
 /** Leaves the top of the page in view, where each change shows. */
-const HEIGHT_FRACTION = 0.6;
+const HEIGHT_FRACTION = 0.65;
 
 export function TypeSettingsSheet() {
   const { isOpen, onClose } = useSheet('type');
