@@ -2,10 +2,10 @@
 
 /** Stems of verbs that end in ふ, such as 思ふ; not the 合 of a noun such as 場合. */
 export const FU_VERB_STEM =
-  '(?:[云言曰謂思想笑嗤使遣買飼逢遭遇違失伺窺疑払構負追逐問訪習吸喰救掬願従随扱洗争敵叶適嫌狂誘添沿揃漂貰雇傭酔拾迷縫這匂伴償養奪襲覆蔽掩厭慕賜給乞請誓狙纏呪惑唄謡憩繕装顫震]|(?<![場具工都割試])合|(?<![一-鿿])[会食])';
+  '(?:[云言曰謂思想笑嗤使遣買飼逢遭遇違失伺窺疑払構負追逐問訪習吸喰救掬願従随扱洗争敵叶適嫌狂誘添沿揃漂貰雇傭酔拾迷縫這匂伴償養奪襲覆蔽掩厭慕賜給乞請誓狙纏呪惑唄謡憩繕装顫震候]|(?<![場具工都割試])合|(?<![一-鿿])[会食])';
 
 /** Stems of verbs that end in ふ and are common nouns too, such as 歌 in 歌はない. */
-export const AMBIGUOUS_FU_VERB_STEM = '[会歌行食味戦通向舞祝占結候]';
+export const AMBIGUOUS_FU_VERB_STEM = '[会歌行食味戦通向舞祝占結]';
 
 /** Stems of verbs that end in へる, such as 考へる. */
 export const HERU_VERB_STEM =
@@ -16,7 +16,7 @@ export const HARU_VERB_STEM = '[終変加伝交備具代替廻回横現表顕著
 
 /** Words in kana whose は-row kana, except an initial one, are pronounced わ, い, う, え, お. */
 export const SOFTENED_WORD = [
-  'あは(?:れ|せ|ただ)|(?<=[にりきみし])あ(?:[ひふ]|は(?=[なず]))|あひ(?=だ|にく|さつ|ま|て)|あひかは',
+  'あは(?:れ|せ|ただ)|(?<=[にりきみしひお])あ(?:[ひふ]|は(?=[なず]))|あひ(?=だ|にく|さつ|ま|て)|あひかは',
   'あるひ(?=は)|あへ(?=[てずぎな])|あらは(?=[れしすさせに])|あぢは[ひふへ]?|あやふ',
   'あ(?:つか|てが|らそ|きな|しら)[はひふへ]|いきほひ|いとほし|いたは(?=[りるしつ])',
   'いは(?=ゆる|ば|れ[るたてな]|うと|ん[やとばか])|いへ(?=[どば、])',
@@ -49,4 +49,4 @@ export const INITIAL_H_WORD =
 
 /** Words that start with う, and so do not lengthen the vowel before them. */
 export const INITIAL_U_WORD =
-  'う(?:[ちまれつっすたるごづずめそらんろへえはわをみむゑ]|し[ろな]|な[づずさだりるぎ]|か[びぶべんがつ]|け[とたて]|さん)';
+  'う(?:[ちまれつっすたるごづずめそらんろへえはわをみむゑ]|し[ろな]|な[づずさだりるぎ]|か[びぶべんがつう]|け[とたて]|さん)';

@@ -43,7 +43,7 @@ const OKURIGANA_PATTERNS = [
 const LONG_VOWEL_PATTERNS = [
   '(?<=[でま])せう', // でせう
   '[やさざ]う', // やうに
-  '(?<=[だたかあなやを])らう(?![ちまれつ])', // だらう
+  '(?<=[だたあなやを])らう(?![ちまれつ])', // だらう
   '(?<!ら)かう(?=[しいゆやだで云言思]|す[るれ]|な[つっるれ])', // かうして
   `(?<=${KANJI})[かがたなばまらわ]う(?=[とかよねもに。、」]|[じぢ]や)`, // 行かうと
   '(?<=しま|もら|い)わう', // しまはう, after its は has been softened
@@ -73,6 +73,22 @@ const CONTRACTED_PATTERNS = [
   '(?<=[ひきぎ])よ(?=[っろ]|とん|いと)', // ひよつと
 ];
 
+// Loanwords were printed without small kana too.
+const KATAKANA_PATTERNS = [
+  '(?<=[キギシジチヂ])[ヤユヨ]|(?<=[ニヒビピミ])ユ', // チヨコレート
+  '(?<=[ヴフ])[アイエオ](?=[ァ-ー])', // フオーク
+  '(?<=[ァ-ヴ])ツ(?=[キクコシチトパピプペ])', // ポケツト
+];
+
+const NASAL_PATTERNS = [
+  `(?<=せ|[りきしに][なけ]|[あなざたる]ら|べから|[見来得]|${KANJI}(?:[かさたわ]|から))む(?=[。、」とやか])`, // 行かむ
+];
+
+// Modern kana keeps づ in words such as つづく and 近づく.
+const OBSOLETE_KANA_PATTERNS = [
+  `[ゐゑヰヱヂヅ]|(?<!ち)ぢ|(?<!つ|[気近片基名傷色]|こ(?=づ[かつ]))づ`,
+];
+
 function createRule(sources: string[], respell: (match: string) => string) {
   return { pattern: new RegExp(sources.join('|'), 'gu'), respell };
 }
@@ -93,6 +109,10 @@ const RULES = [
     ],
     () => 'お',
   ),
+  createRule(NASAL_PATTERNS, () => 'ん'),
+  // Each small katakana directly precedes its full-size form in Unicode.
+  createRule(KATAKANA_PATTERNS, kana => String.fromCharCode(kana.charCodeAt(0) - 1)),
+  createRule(OBSOLETE_KANA_PATTERNS, replaceObsoleteKana),
 ];
 
 /**
@@ -100,7 +120,5 @@ const RULES = [
  * The particles は, へ and を, and doubtful cases, stay as they are. Expand repeat marks first.
  */
 export function modernizeRunningText(text: string): string {
-  return replaceObsoleteKana(
-    RULES.reduce((result, { pattern, respell }) => result.replace(pattern, respell), text),
-  );
+  return RULES.reduce((result, { pattern, respell }) => result.replace(pattern, respell), text);
 }

@@ -17,7 +17,7 @@ const SILENT_CHARACTER = /[\uFFFC※〓\uE000-\uF8FF]/g;
 
 // A くの字点 does not say how much it repeats. The leftmost, and so the longest, unit applies.
 const LONG_REPEAT_UNITS = [
-  `${TOKEN}[ぁ-ん]{0,2}`,
+  `${TOKEN}[ぁ-ん]?`,
   '[一-鿿]{2}',
   '[一-鿿][ぁ-ん]?',
   '[ァ-ヺー]{2,4}',

@@ -1,11 +1,8 @@
 import type { Work } from '../../lib/catalogue/types';
-import type { StoredWork, TextRange } from '../../lib/document/types';
 import { SpeechScript } from '../../lib/speech/SpeechScript';
 import type { SleepTimerSetting, Utterance } from '../../lib/speech/types';
 import type { MediaEvent } from '../../services/MediaSession';
 import type { SpeechOutcome } from '../../services/SpeechSynthesizer';
-import type { AppServices } from '../appServices';
-import type { AppStore } from '../createStore';
 import {
   type PlaybackStatus,
   selectIsSpeaking,
@@ -16,36 +13,26 @@ import {
 } from '../listeningSlice';
 import { selectVoice } from '../listeningThunks';
 import { selectPreferences } from '../preferencesSlice';
-import { recordPosition } from '../readerThunks';
-import { recordReading } from '../sessionThunks';
 import { SleepTimerController } from './SleepTimerController';
+import { SpeechPosition, type SpeechPositionOptions } from './SpeechPosition';
 import { UtteranceQueue } from './UtteranceQueue';
 
 /** A slider's intermediate values must not each restart the sentence. */
 const SETTINGS_DEBOUNCE_MS = 300;
 
-export interface ReadAloudOptions {
-  store: AppStore;
-  services: AppServices;
+interface ReadAloudOptions extends SpeechPositionOptions {
   work: Pick<Work, 'id' | 'title' | 'authorName'>;
-  storedWork: StoredWork;
-  startOffset: number;
-  onSentence(sentence: TextRange | null): void;
-  /** Reports the offset that the page must show. */
-  onOffset(offset: number): void;
   onWorkEnd(): void;
 }
 
 /** Plays one work from construction until dispose. It needs no rendering, so it runs with the screen locked. */
 export class ReadAloudPlayer {
+  readonly position: SpeechPosition;
   readonly sleepTimer: SleepTimerController;
   private readonly options: ReadAloudOptions;
   private readonly script: SpeechScript;
   private readonly queue: UtteranceQueue;
   private readonly unsubscribeFunctions: (() => void)[];
-  private offset: number;
-  private utterance: Utterance | null = null;
-  private utteranceStartTime = 0;
   private sleepTimerSetting: SleepTimerSetting;
   private isInterrupted = false;
   private isDisposed = false;
@@ -54,12 +41,12 @@ export class ReadAloudPlayer {
   constructor(options: ReadAloudOptions) {
     const { store, services, storedWork } = options;
     this.options = options;
-    this.offset = options.startOffset;
+    this.position = new SpeechPosition(options);
     this.sleepTimerSetting = selectPreferences(store.getState()).sleepTimer;
     this.script = new SpeechScript(storedWork, services.dictionary);
     this.queue = new UtteranceQueue(this.script, services.speechSynthesizer, {
-      onUtteranceStart: utterance => this.handleUtteranceStart(utterance),
-      onProgress: offset => this.reportPosition(offset),
+      onUtteranceStart: utterance => this.position.enterSentence(utterance),
+      onProgress: offset => this.position.advanceTo(offset),
       onUtteranceEnd: (utterance, next) => this.handleUtteranceEnd(utterance, next),
       onEnd: outcome => this.handleSpeechEnd(outcome),
       canPrefetch: utterance => !this.sleepTimer.isDue(utterance.start),
@@ -78,17 +65,13 @@ export class ReadAloudPlayer {
     this.play();
   }
 
-  getOffset(): number {
-    return this.offset;
-  }
-
   /** Starts at the beginning of the current sentence, since Android cannot pause within one. */
   play(): void {
     const { store } = this.options;
     this.isInterrupted = false;
     store.dispatch(setIsSampleSpeaking(false));
     if (!selectListening(store.getState()).sleepTimer) {
-      this.sleepTimer.setTimer(this.sleepTimerSetting, this.offset);
+      this.sleepTimer.setTimer(this.sleepTimerSetting, this.position.getOffset());
     }
     store.dispatch(setPlaybackStatus('playing'));
     this.sleepTimer.resume();
@@ -106,9 +89,7 @@ export class ReadAloudPlayer {
   }
 
   seek(offset: number): void {
-    this.offset = offset;
-    this.utterance = null;
-    this.options.onSentence(null);
+    this.position.resetTo(offset);
     this.sleepTimer.updateChapter(offset);
     if (offset >= this.options.storedWork.index.bodyEnd) {
       // Looking at the colophon must not count as having heard the work to its end.
@@ -119,13 +100,13 @@ export class ReadAloudPlayer {
 
   async skip(direction: 'previous' | 'next'): Promise<void> {
     try {
-      const current = await this.script.findUtterance(this.offset);
+      const current = await this.script.findUtterance(this.position.getOffset());
       const target = await (direction === 'next'
         ? this.script.findUtterance(current?.end ?? Infinity)
-        : this.script.findPreviousUtterance(current?.start ?? this.offset));
+        : this.script.findPreviousUtterance(current?.start ?? this.position.getOffset()));
       if (target && !this.isDisposed) {
         this.seek(target.start);
-        this.selectUtterance(target);
+        this.position.enterSentence(target);
       }
     } catch {
       this.stopSpeech('failed');
@@ -134,7 +115,7 @@ export class ReadAloudPlayer {
 
   setSleepTimer(setting: SleepTimerSetting): void {
     this.sleepTimerSetting = setting;
-    this.sleepTimer.setTimer(setting, this.offset);
+    this.sleepTimer.setTimer(setting, this.position.getOffset());
     if (this.isPlaying()) {
       this.sleepTimer.resume();
     }
@@ -159,8 +140,8 @@ export class ReadAloudPlayer {
       this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       this.cancelRestart?.();
       this.queue.stop();
-      this.options.onSentence(null);
-      this.sleepTimer.setTimer('off', this.offset);
+      this.position.resetTo(0);
+      this.sleepTimer.setTimer('off', 0);
       this.options.services.mediaSession.setNowPlaying(null).catch(() => undefined);
     }
   }
@@ -211,7 +192,7 @@ export class ReadAloudPlayer {
     }
     const { voiceId, rate } = this.getVoiceSettings();
     if (voiceId) {
-      this.queue.start(this.offset, { voiceId, rate });
+      this.queue.start(this.position.getOffset(), { voiceId, rate });
     } else {
       this.stopSpeech('failed');
     }
@@ -227,35 +208,10 @@ export class ReadAloudPlayer {
     }
   }
 
-  /** Never moves back: a sentence may have begun on the page before the one that the user chose. */
-  private reportPosition(offset: number): void {
-    if (this.utterance) {
-      this.offset = Math.max(this.offset, Math.min(offset, this.utterance.end - 1));
-      this.options.onOffset(this.offset);
-    }
-  }
-
-  private selectUtterance(utterance: Utterance): void {
-    const { store, work, storedWork } = this.options;
-    this.utterance = utterance;
-    this.options.onSentence(utterance);
-    this.reportPosition(utterance.start);
-    void store.dispatch(recordPosition({ workId: work.id, storedWork, offset: this.offset }));
-  }
-
-  private handleUtteranceStart(utterance: Utterance): void {
-    this.utteranceStartTime = this.options.services.clock.getTime();
-    this.selectUtterance(utterance);
-  }
-
-  private handleUtteranceEnd({ start, end }: Utterance, next: Utterance | null): void {
-    const { store, services, work } = this.options;
-    const durationMs = services.clock.getTime() - this.utteranceStartTime;
-    void store.dispatch(
-      recordReading({ workId: work.id, source: 'speech', charCount: end - start, durationMs }),
-    );
+  private handleUtteranceEnd(utterance: Utterance, next: Utterance | null): void {
+    this.position.completeSentence(utterance);
     if (next && this.sleepTimer.isDue(next.start)) {
-      this.selectUtterance(next);
+      this.position.enterSentence(next);
       this.sleepTimer.expire();
     }
   }

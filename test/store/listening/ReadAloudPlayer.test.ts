@@ -206,6 +206,6 @@ describe('sleep timer', () => {
     await clock.advanceTime(15 * MINUTE_MS);
     const { player } = await startPlayer(LONG_WORK, { storage, startOffset: 5000 });
     expect(player.returnToTimerStart()).toBe(182);
-    expect(player.getOffset()).toBe(182);
+    expect(player.position.getOffset()).toBe(182);
   });
 });

@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useAmbientPlayback } from '../../../hooks/useAmbientPlayback';
@@ -10,7 +11,7 @@ import { ReadAloudBar } from './ReadAloudBar';
 import { VoicePrompt } from './VoicePrompt';
 
 /** Each mode runs for as long as its bar is mounted, so leaving the reader ends it. */
-export function ListeningLayer() {
+function ActiveLayer() {
   const dispatch = useAppDispatch();
   const mode = useAppSelector(state => selectListening(state).mode);
 
@@ -33,4 +34,13 @@ export function ListeningLayer() {
       <ReadAlongPrompts />
     </>
   );
+}
+
+/** A reader stays mounted under other screens, even another reader; only Pro leaves it playing. */
+export function ListeningLayer() {
+  const { key } = useRoute();
+  const isActive = useNavigationState(
+    ({ routes }) => routes.filter(route => route.name !== 'Pro').at(-1)?.key === key,
+  );
+  return isActive ? <ActiveLayer /> : null;
 }

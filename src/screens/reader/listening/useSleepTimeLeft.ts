@@ -31,7 +31,7 @@ export function useSleepTimeLeft(player: ReadAloudPlayer | null): string | null 
   }
   const remainingMs = getRemainingMs(timer, {
     now: clock.getTime(),
-    offset: player.getOffset(),
+    offset: player.position.getOffset(),
     rate,
   });
   return timer.setting === 'chapter'
