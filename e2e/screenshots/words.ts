@@ -1,4 +1,5 @@
 import { commonStrings } from '../../src/i18n/common';
+import { grammarStrings } from '../../src/i18n/grammar';
 import { wordsStrings } from '../../src/i18n/words';
 import { pressButton, selectTab, updateScenario } from '../support/app';
 import { getWordRows, seedWords } from '../support/words';
@@ -31,9 +32,11 @@ export const scenes: Scene[] = [
       await capture('words-no-results');
       await pressButton(page, strings.closeSearch);
       await getWordRows(page, '甍').click();
+      await page.getByText(grammarStrings[language].partsOfSpeech.noun).first().waitFor();
       await capture('word-detail');
       await pressButton(page, strings.deleteWord);
       await capture('words-deleted');
+      await pressButton(page, commonStrings[language].undo);
       await pressButton(page, strings.export.title);
       await capture('words-export');
     },

@@ -35,9 +35,10 @@ export function LookupContent({ request, occurrenceId }: LookupContentProps) {
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
-    setMark('lookup', lookup?.range ?? null);
+    const { offset, range: pressedRange = { start: offset, end: offset + 1 } } = request;
+    setMark('lookup', lookup?.range ?? pressedRange);
     return () => setMark('lookup', null);
-  }, [lookup, setMark]);
+  }, [lookup, request, setMark]);
 
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });

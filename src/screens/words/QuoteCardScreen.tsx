@@ -27,7 +27,12 @@ function QuoteCardPreview({ work, text }: { work: Work; text: string }) {
   const strings = useStrings(wordsStrings).quoteCard;
   const { theme, themes } = useStrings(readerStrings).type;
   const { width, height } = useWindowDimensions();
-  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.min(width, height) - 2 * sizes.gutter);
+  const isLandscape = width > height;
+  const cardWidth = Math.min(
+    MAX_CARD_WIDTH,
+    width - 2 * sizes.gutter,
+    (height - sizes.row - 2 * sizes.gutter) / CARD_ASPECT_RATIO,
+  );
   const layout = useQuoteLayout(text, cardWidth);
   const [themeName, setThemeName] = useState<ReaderThemeName>('sepia');
   const card = useRef<View>(null);
@@ -37,7 +42,9 @@ function QuoteCardPreview({ work, text }: { work: Work; text: string }) {
 
   return (
     <ScreenScrollView>
-      <View className="gap-4 self-center pt-2">
+      <View
+        className={`gap-4 self-center pt-2 ${isLandscape ? 'flex-row items-center' : 'flex-col'}`}
+      >
         <View style={[shadows.thumb, { width: cardWidth, height: cardWidth * CARD_ASPECT_RATIO }]}>
           <ThemeScope theme={readerThemes[themeName]}>
             <QuoteCard ref={card} work={work} layout={layout} />

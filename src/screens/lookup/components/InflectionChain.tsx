@@ -10,7 +10,7 @@ export function InflectionChain({ word }: { word: Word }) {
     return null;
   }
   const steps = word.inflections.map(({ id, auxiliary }) =>
-    auxiliary ? ` + ${labels[id]} (${auxiliary})` : ` + ${labels[id]}`,
+    auxiliary ? ` + ${labels[id]}\u00A0(${auxiliary})` : ` + ${labels[id]}`,
   );
   return (
     <Typography color="foregroundMuted">

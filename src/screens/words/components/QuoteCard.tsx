@@ -41,6 +41,7 @@ export function QuoteCard({ work, layout, ref }: QuoteCardProps) {
   return (
     <View
       ref={ref}
+      testID="quote-card"
       collapsable={false}
       className="flex-1 justify-between bg-background"
       style={{ padding: PADDING }}
