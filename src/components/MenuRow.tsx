@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Hairline } from './Hairline';
 import type { IconName } from './iconPaths';
 import { LineIcon } from './LineIcon';
@@ -26,6 +27,7 @@ function RowContent({
   isDestructive,
   accessory,
 }: RowContentProps) {
+  const isNarrow = useIsNarrow();
   return (
     <>
       {icon && (
@@ -40,8 +42,11 @@ function RowContent({
             {description}
           </Typography>
         )}
+        {value !== undefined && isNarrow && (
+          <Typography color="foregroundSubtle">{value}</Typography>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isNarrow && (
         <Typography color="foregroundSubtle" className="max-w-[50%] text-right">
           {value}
         </Typography>

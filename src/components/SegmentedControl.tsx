@@ -13,7 +13,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-button bg-mutedBackground"
+      className="flex-row flex-wrap rounded-button bg-mutedBackground"
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -23,7 +23,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-touchTarget min-w-touchTarget flex-auto p-1"
+            className="min-h-touchTarget min-w-touchTarget grow p-1"
           >
             <View
               className={`grow items-center justify-center rounded-chip px-1 ${isSelected ? 'bg-raisedBackground' : 'bg-transparent'}`}

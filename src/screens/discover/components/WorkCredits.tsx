@@ -6,10 +6,10 @@ import { RowPressable } from '../../../components/RowPressable';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useShowNotice } from '../../../components/Snackbar';
 import { Typography } from '../../../components/Typography';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import type { Work } from '../../../lib/catalogue/types';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const MAX_SINGLE_LINE_LENGTH = 14;
 

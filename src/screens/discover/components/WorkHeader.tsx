@@ -7,12 +7,12 @@ import { RowPressable } from '../../../components/RowPressable';
 import { StatRow } from '../../../components/StatRow';
 import { Typography } from '../../../components/Typography';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import { formatCount } from '../../../i18n/formats';
 import type { Work } from '../../../lib/catalogue/types';
 import { joinFacts } from '../formatFacts';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { usePushScreen } from '../hooks/usePushScreen';
 import { useWorkFacts } from '../hooks/useWorkFacts';
 
