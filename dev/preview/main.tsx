@@ -7,6 +7,7 @@ import { createScenario, parseScenarioSettings } from '../scenario';
 import { createPreviewServices } from './createPreviewServices';
 import { Panel } from './panel/Panel';
 import type { Preview } from './Preview';
+import { suppressGhostClicks } from './suppressGhostClicks';
 import { applySystemSettings } from './systemSettings';
 
 const SEEDED_KEY = 'preview.isSeeded';
@@ -26,6 +27,7 @@ async function startPreview(): Promise<void> {
   }
 
   applySystemSettings(scenario.settings);
+  suppressGhostClicks();
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 
   const panelElement = window.parent.document.getElementById('panel');
