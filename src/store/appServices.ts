@@ -1,5 +1,6 @@
 import { createDictionary } from '../db/dictionary';
 import { createUserDatabase, type UserDatabase } from '../db/userDatabase';
+import { createAiEngine, type AiEngine } from '../lib/ai/AiEngine';
 import type { Dictionary } from '../lib/dictionary/types';
 import { createDownloadJobs, type DownloadJobs } from '../lib/import/downloadJobs';
 import type { Services } from '../services/Services';
@@ -8,14 +9,17 @@ import type { Services } from '../services/Services';
 export interface AppServices extends Services {
   userDatabase: UserDatabase;
   dictionary: Dictionary;
+  aiEngine: AiEngine;
   downloadJobs: DownloadJobs;
 }
 
 export function createAppServices(services: Services): AppServices {
+  const dictionary = createDictionary(() => services.databaseProvider.openDictionaryDatabase());
   return {
     ...services,
     userDatabase: createUserDatabase(services.databaseProvider),
     downloadJobs: createDownloadJobs(),
-    dictionary: createDictionary(() => services.databaseProvider.openDictionaryDatabase()),
+    dictionary,
+    aiEngine: createAiEngine(services.inferenceRuntime, dictionary),
   };
 }

@@ -4,6 +4,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { aiSlice, readStoredAiState } from './aiSlice';
 import type { AppServices } from './appServices';
 import { deviceSlice } from './deviceSlice';
 import { discoverSlice, readStoredDiscoverState } from './discoverSlice';
@@ -15,6 +16,7 @@ import { preferencesSlice, readStoredPreferences } from './preferencesSlice';
 import { saveFailureSlice } from './saveFailureSlice';
 
 const rootReducer = combineSlices(
+  aiSlice,
   deviceSlice,
   discoverSlice,
   downloadsSlice,
@@ -36,6 +38,7 @@ export function createStore(services: AppServices) {
     preloadedState: {
       preferences: readStoredPreferences(services.keyValueStore),
       discover: readStoredDiscoverState(services.keyValueStore),
+      ai: readStoredAiState(services.keyValueStore),
       plan: readStoredEntitlement(services.keyValueStore),
     },
     middleware: getDefaultMiddleware =>

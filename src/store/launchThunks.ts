@@ -28,10 +28,10 @@ export function subscribeToServices(): AppThunk<() => void> {
   };
 }
 
+/** Loads the model, so it runs after the first screen. Any failure leaves the AI features hidden. */
 export function checkAiSupport(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { deviceCapabilities }) => {
-    dispatch(
-      setIsAiSupported((await deviceCapabilities.getTotalMemoryBytes()) >= MIN_AI_MEMORY_BYTES),
-    );
+  return async (dispatch, _getState, { aiEngine, deviceCapabilities }) => {
+    const memoryBytes = await deviceCapabilities.getTotalMemoryBytes().catch(() => 0);
+    dispatch(setIsAiSupported(memoryBytes >= MIN_AI_MEMORY_BYTES && (await aiEngine.checkModel())));
   };
 }

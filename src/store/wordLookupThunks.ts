@@ -16,6 +16,7 @@ import { isReadOnlyWord } from '../lib/words/wordQuota';
 import { summarizeWord } from '../lib/words/wordSummary';
 import type { Database } from '../services/Database';
 import type { AppThunk } from './createStore';
+import { selectIsAiSupported } from './deviceSlice';
 import { selectEntitlement } from './planSlice';
 import { attemptSave } from './saveFailureSlice';
 
@@ -37,10 +38,14 @@ export function findCandidates(
   passage: Passage,
   query: LookupQuery,
 ): AppThunk<Promise<WordCandidate[]>> {
-  return (_dispatch, _getState, { dictionary }) =>
-    'range' in query
+  return (_dispatch, getState, { aiEngine, dictionary }) => {
+    const reorderCandidates = selectIsAiSupported(getState())
+      ? aiEngine.reorderCandidates
+      : undefined;
+    return 'range' in query
       ? lookupRange(dictionary, { passage, ...query })
-      : lookupWord(dictionary, { passage, ...query });
+      : lookupWord(dictionary, { passage, reorderCandidates, ...query });
+  };
 }
 
 async function removeRecordedOccurrence(database: Database, occurrenceId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { OverlayText, Page } from '../../lib/typesetting/types';
 import { usePalette } from '../../theme/ThemeScope';
+import { usePageAssistance } from '../reader/assist/usePageAssistance';
 import { PageOverlays } from '../reader/page/PageOverlays';
 import { useRubyGlosses } from './useRubyGlosses';
 
@@ -8,11 +9,12 @@ const NO_READINGS: OverlayText[] = [];
 export function PageGlosses({ page }: { page: Page }) {
   const palette = usePalette();
   const glosses = useRubyGlosses(page);
+  const assistance = usePageAssistance(page);
   return (
     <PageOverlays
       page={page}
-      glosses={glosses}
-      readings={NO_READINGS}
+      glosses={assistance?.glosses ?? glosses}
+      readings={assistance?.readings ?? NO_READINGS}
       glossColor={palette.foregroundSubtle}
       readingColor={palette.accent}
     />

@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { AssistRow } from '../assist/AssistControls';
 import { useSheet } from '../useSheet';
 import { TypeSettingsControls } from './TypeSettingsControls';
 
@@ -12,6 +13,7 @@ export function TypeSettingsSheet() {
     <BottomSheet isOpen={isOpen} onClose={onClose} heightFraction={HEIGHT_FRACTION} isBackdropClear>
       <ScrollView>
         <TypeSettingsControls />
+        <AssistRow />
       </ScrollView>
     </BottomSheet>
   );

@@ -5,6 +5,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { readerStrings } from '../../../i18n/reader';
 import { findBookmarksIn } from '../../../lib/reader/bookmarks';
 import { toggleBookmark } from '../../../store/bookmarkThunks';
+import { AssistButton } from '../assist/AssistControls';
 import { useCurrentPage, useReader } from '../ReaderContext';
 import { useBookmarks } from '../WorkData';
 
@@ -17,6 +18,7 @@ export function TopToolbar() {
   const isBookmarked = page !== null && findBookmarksIn(bookmarks, page).length > 0;
   return (
     <StackTitleBar title={work.title}>
+      <AssistButton />
       <IconButton
         icon="search"
         label={strings.search}

@@ -1,0 +1,70 @@
+import type { AnswerStrings } from '../../../i18n/aiAnswers';
+import type { grammarStrings } from '../../../i18n/grammar';
+import type { Dictionary, Sense, Word } from '../../dictionary/types';
+import type { SenseSelection } from '../model/selectSenses';
+import type { ContextModel, WordUse } from '../model/types';
+import type { Answer, AnswerItem, AnswerSection, ExplanationRequest } from '../types';
+
+/** Everything from which a facet composes its answer. */
+export interface FacetContext extends ExplanationRequest {
+  dictionary: Dictionary;
+  model: ContextModel;
+  use: WordUse;
+  /** Null, like sense, for a word with no entry. */
+  selection: SenseSelection | null;
+  /** The sense that the passage most probably uses. */
+  sense: Sense | null;
+  strings: AnswerStrings;
+  labels: (typeof grammarStrings)['en'];
+}
+
+type OptionalItem = AnswerItem | false | null | undefined;
+
+const MAX_GLOSS_COUNT = 4;
+const MAX_RELATED_WORD_COUNT = 3;
+
+export function createText(
+  kind: 'lead' | 'text' | 'note',
+  text: string | false | null | undefined,
+): AnswerItem | null {
+  return text ? { kind, text } : null;
+}
+
+/** A reading that repeats text is left out. */
+export function createTerm(text: string, { reading = '', detail = '' }): AnswerItem {
+  return { kind: 'term', text, reading: reading === text ? '' : reading, detail };
+}
+
+export function createSection(title: string, items: OptionalItem[]): AnswerSection {
+  return { title, items: items.flatMap(item => item || []) };
+}
+
+export function createAnswer(sections: AnswerSection[], isInformative = true): Answer {
+  return { sections: sections.filter(section => section.items.length > 0), isInformative };
+}
+
+export function formatGlosses({ glosses }: Sense): string {
+  return glosses.slice(0, MAX_GLOSS_COUNT).join('; ');
+}
+
+/** The dictionary defines in English, so Japanese has only synonyms and broader terms, or ''. */
+export function formatParaphrase({ language, strings }: FacetContext, sense: Sense): string {
+  if (language !== 'ja') {
+    return '';
+  }
+  const synonyms = sense.synonyms.slice(0, MAX_RELATED_WORD_COUNT).map(({ text }) => text);
+  const [broaderTerm] = sense.broaderTerms;
+  return synonyms.join('、') || (broaderTerm ? strings.meaning.kindOf(broaderTerm.text) : '');
+}
+
+export function formatSense(context: FacetContext, sense: Sense): string {
+  const paraphrase = formatParaphrase(context, sense);
+  return paraphrase ? `${paraphrase}（${formatGlosses(sense)}）` : formatGlosses(sense);
+}
+
+export function createWordTerm(context: FacetContext, { headword, reading, entry }: Word) {
+  return createTerm(headword, {
+    reading,
+    detail: entry ? formatSense(context, entry.senses[0]) : '',
+  });
+}
