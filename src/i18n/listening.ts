@@ -72,7 +72,7 @@ const en = {
           'It listens as you read, so that it can turn the page. Nothing is recorded or sent anywhere. Allow the microphone, and speech recognition if it is listed, in settings.',
       },
       languageMissing: {
-        title: 'Japanese recognition is not ready',
+        title: 'Dictation is not ready',
         message:
           'Turn on Japanese dictation or offline voice typing in your device’s keyboard settings. When its download has finished, try again.',
       },

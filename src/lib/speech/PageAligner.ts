@@ -14,7 +14,7 @@ import { getSpokenRubies } from './spokenRubies';
 /** Text before the page, which the transcript still holds just after a turn. */
 const LEADING_CONTEXT_LENGTH = 60;
 /** The user cannot see past the page, and recognition lags, so the page turns this many kana early. */
-const PAGE_TURN_LEAD = 3;
+const PAGE_TURN_LEAD = 4;
 
 export interface ReadAlongPosition {
   sentence: TextRange;

@@ -3,8 +3,11 @@ const TRANSCRIPT_TAIL_LENGTH = 48;
 
 const BACKWARD_RANGE = 150;
 const FORWARD_RANGE = 700;
-/** Above the longest stock phrase that unrelated speech shares with a text. */
-const MIN_SCORE = 16;
+/** For reading on from the current index, where a chance match is unlikely. */
+const MIN_SCORE = 12;
+const MAX_CONTINUATION_DISTANCE = 40;
+/** Raises the score that a jump needs above the stock phrases that any speech shares with a text. */
+const JUMP_PENALTY = 4;
 /** Makes the nearer of two similar passages win, and a long jump need more evidence. */
 const PENALTY_PER_KANA = 0.01;
 /** A match must end this close to the end of the transcript, or it is speech that has passed. */
@@ -17,6 +20,10 @@ export interface Alignment {
   endIndex: number;
   /** The number of transcript kana after the match. */
   unmatchedLength: number;
+}
+
+function getPenalty(distance: number): number {
+  return PENALTY_PER_KANA * distance + (distance > MAX_CONTINUATION_DISTANCE ? JUMP_PENALTY : 0);
 }
 
 /** Computes a row of the Smith-Waterman matrix: a match scores 1, and any edit -1. */
@@ -57,7 +64,7 @@ export function alignTranscript(
     const anchor = tail.slice(length - ANCHOR_LENGTH, length);
     for (let at = windowText.indexOf(anchor); at >= 0; at = windowText.indexOf(anchor, at + 1)) {
       const endIndex = windowStart + at + ANCHOR_LENGTH;
-      const score = row[at + ANCHOR_LENGTH] - PENALTY_PER_KANA * Math.abs(endIndex - currentIndex);
+      const score = row[at + ANCHOR_LENGTH] - getPenalty(Math.abs(endIndex - currentIndex));
       if (score > bestScore) {
         bestScore = score;
         best = { endIndex, unmatchedLength };
