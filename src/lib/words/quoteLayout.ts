@@ -1,7 +1,7 @@
 import { removeFigures } from '../reader/excerpts';
 import { layoutVerticalText } from '../typesetting/layoutVerticalText';
 
-export interface QuoteArea {
+interface QuoteArea {
   width: number;
   height: number;
   pixelRatio: number;

@@ -66,6 +66,7 @@ export function LookupContent({ request, occurrenceId }: LookupContentProps) {
             <LookupHeader lookup={lookup} />
             <SaveStatus lookup={lookup} occurrenceId={occurrenceId} />
           </View>
+          {/* ScrollView takes over the style of a sticky child, so the colour is one level down. */}
           <View>
             <View className="bg-elevatedBackground">
               <TabStrip

@@ -12,9 +12,8 @@ import { createMemoryWork } from '../../../src/lib/document/memoryWork';
 import { LookupLayer } from '../../../src/screens/lookup/LookupLayer';
 import { createReader } from '../../../src/screens/reader/createReader';
 import { ReaderContext } from '../../../src/screens/reader/ReaderContext';
-import type { Services } from '../../../src/services/Services';
 import type { WebViewProps } from '../../../src/services/WebView';
-import { createTestApp } from '../../support/createTestApp';
+import { createTestApp, type TestAppOptions } from '../../support/createTestApp';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -23,8 +22,8 @@ jest.mock(
 // The first test transforms every component.
 jest.setTimeout(120_000);
 
-async function renderLayer(markup: string, services?: Partial<Services>) {
-  const app = await createTestApp({ services });
+async function renderLayer(markup: string, options?: TestAppOptions) {
+  const app = await createTestApp(options);
   const openDictionary = jest.spyOn(app.services.databaseProvider, 'openDictionaryDatabase');
   const document = parseMarkup(`序。\n${markup}`);
   const reader = createReader(sampleWorks[0], {
@@ -74,6 +73,13 @@ test('the author’s reading is shown beside the dictionary’s', async () => {
   expect(screen.getByText('Author’s reading: あかり')).toBeOnTheScreen();
 });
 
+test('in Japanese, synonyms come before the English glosses', async () => {
+  const { pressFirstWord } = await renderLayer('下人が待つ。', { settings: { locale: 'ja' } });
+  pressFirstWord();
+  await screen.findByText(/^保存済み/);
+  expect(screen.root).toHaveTextContent(/名詞.*類語\s召使い.*person of low rank.*古語/s);
+});
+
 test('a dictionary that does not open can be retried', async () => {
   const { openDictionary, pressFirstWord } = await renderLayer('猫が待つ。');
   openDictionary.mockRejectedValueOnce(new Error('Injected open failure'));
@@ -96,7 +102,7 @@ test('an undone lookup can be saved again, once', async () => {
 
 test('the web view is mounted by its tab, and a failed page offers a retry', async () => {
   const WebView = jest.fn((_props: WebViewProps) => null);
-  const { pressFirstWord } = await renderLayer('猫が待つ。', { WebView });
+  const { pressFirstWord } = await renderLayer('猫が待つ。', { services: { WebView } });
   pressFirstWord();
   await screen.findByText(/^Saved/);
   expect(WebView).not.toHaveBeenCalled();

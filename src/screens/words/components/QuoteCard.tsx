@@ -55,24 +55,27 @@ export function QuoteCard({ work, layout, ref }: QuoteCardProps) {
           <Typography font="minchoBold" numberOfLines={2} allowFontScaling={false}>
             {work.title}
           </Typography>
-          <Typography
-            variant="caption"
-            font="mincho"
-            color="foregroundMuted"
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            {work.authorName}
-          </Typography>
+          <View className="flex-row items-baseline gap-2">
+            <Typography
+              variant="caption"
+              font="mincho"
+              color="foregroundMuted"
+              numberOfLines={1}
+              allowFontScaling={false}
+              className="flex-1"
+            >
+              {work.authorName}
+            </Typography>
+            <Typography
+              variant="tabLabel"
+              font="semibold"
+              color="foregroundSubtle"
+              allowFontScaling={false}
+            >
+              {appName}
+            </Typography>
+          </View>
         </View>
-        <Typography
-          variant="tabLabel"
-          font="semibold"
-          color="foregroundSubtle"
-          allowFontScaling={false}
-        >
-          {appName}
-        </Typography>
       </View>
     </View>
   );
