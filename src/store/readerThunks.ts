@@ -23,7 +23,7 @@ export interface OpenedWork {
   returnOffset: number | null;
 }
 
-export interface WorkPosition {
+interface WorkPosition {
   workId: string;
   storedWork: StoredWork;
   offset: number;

@@ -66,7 +66,7 @@ export class PageNavigator extends StateStore<NavigationState> {
         this.slides = new SlideSource(pages, this.textEnd);
         const current = await this.slides.getSlideAt(offset);
         this.setState({ current, previous: null, next: null, hasFailed: false });
-        this.dismissReachedOffer();
+        this.dismissStaleOffer();
       }
     });
     return pages;
@@ -74,10 +74,9 @@ export class PageNavigator extends StateStore<NavigationState> {
 
   turnPage(direction: TurnDirection): Promise<void> {
     return this.runCommand(async () => {
-      const { [direction]: target, returnOffset } = this.getState();
+      const target = this.getState()[direction];
       if (target) {
-        const isOfferExpired = ++this.turnCountSinceJump >= RETURN_OFFER_TURN_COUNT;
-        this.showSlide(direction, target, { returnOffset: isOfferExpired ? null : returnOffset });
+        this.showSlide(direction, target);
       }
     });
   }
@@ -88,7 +87,6 @@ export class PageNavigator extends StateStore<NavigationState> {
       const { offset: originOffset, returnOffset } = this.getState();
       const target = await this.findOtherSlide(offset);
       if (target) {
-        this.turnCountSinceJump = 0;
         this.showSlide(cause, target, {
           returnOffset: returnOffset ?? originOffset,
         });
@@ -145,13 +143,16 @@ export class PageNavigator extends StateStore<NavigationState> {
       previous: step > 0 ? current : null,
       next: step < 0 ? current : null,
     });
-    this.dismissReachedOffer();
+    const isJump = cause === 'jump' || cause === 'visit';
+    this.turnCountSinceJump = isJump ? 0 : this.turnCountSinceJump + 1;
+    this.dismissStaleOffer();
     this.eventListeners.forEach(listener => listener({ cause, source: current, target, offset }));
   }
 
-  private dismissReachedOffer(): void {
+  private dismissStaleOffer(): void {
     const { current, returnOffset } = this.getState();
-    if (current && returnOffset !== null && containsOffset(current, returnOffset)) {
+    const isExpired = this.turnCountSinceJump >= RETURN_OFFER_TURN_COUNT;
+    if (current && returnOffset !== null && (isExpired || containsOffset(current, returnOffset))) {
       this.dismissReturnOffer();
     }
   }

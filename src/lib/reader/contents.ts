@@ -18,6 +18,8 @@ const NUMERAL = '[〇一二三四五六七八九十廿百壱弐参0-9０-９]{1,
 const SECTION_LINE_PATTERN = new RegExp(
   `^\\s*(?:[（(]?(?:その|其の?)?(?:${NUMERAL}|[上中下])[）)]?|第${NUMERAL}[章回節幕話編篇部]?(?:\\s[^。]{1,20})?)\\s*$`,
 );
+/** Ranks a section line above those that are only a number. */
+const PART_LINE_PATTERN = /[第上中下]/;
 
 export interface ContentsEntry {
   offset: number;
@@ -44,7 +46,7 @@ async function findSectionLines(work: StoredWork): Promise<Heading[]> {
   await scanChunks(work, paragraphs => {
     for (const { start, text } of paragraphs) {
       if (start <= work.index.bodyEnd && SECTION_LINE_PATTERN.test(text)) {
-        headings.push({ offset: start, level: 1, text });
+        headings.push({ offset: start, level: PART_LINE_PATTERN.test(text) ? 1 : 2, text });
       }
     }
     return true;

@@ -1,6 +1,4 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { clampOffset } from '../../lib/document/readWork';
-import type { TextRange } from '../../lib/document/types';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { NavigationState } from '../../lib/reader/PageNavigator';
 import { getSlidePage } from '../../lib/reader/slides';
 import type { Page } from '../../lib/typesetting/types';
@@ -31,19 +29,6 @@ export function useViewState<Value>(selectValue: (state: ViewState) => Value): V
 /** Null on the title page, on the Finished page and while loading. */
 export function useCurrentPage(): Page | null {
   return useNavigatorState(state => getSlidePage(state.current));
-}
-
-/** Empty on the title page and the Finished page; null while loading. */
-export function usePageRange(): TextRange | null {
-  const { index } = useReader().storedWork;
-  const slide = useNavigatorState(state => state.current);
-  return useMemo(() => {
-    if (!slide) {
-      return null;
-    }
-    const start = clampOffset(index, slide.start);
-    return { start, end: slide.kind === 'text' ? slide.end : start };
-  }, [index, slide]);
 }
 
 export function useLookupRequest(): LookupRequest | null {

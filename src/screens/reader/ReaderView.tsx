@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { SheetHost } from '../../components/SheetHost';
-import { useStrings } from '../../hooks/useStrings';
-import { commonStrings } from '../../i18n/common';
-import { OpeningMessage } from './opening/OpeningMessage';
+import { OpeningFailure } from './opening/OpeningMessage';
 import { PageSkeleton } from './opening/PageSkeleton';
 import { Pager } from './pager/Pager';
 import { usePageGeometry } from './pager/usePageGeometry';
@@ -17,7 +15,6 @@ import { WorkDataProvider } from './WorkData';
 /** The open work: its pages, and the controls and sheets over them. */
 export function ReaderView() {
   const { work } = useReader();
-  const strings = useStrings(commonStrings);
   const geometry = usePageGeometry();
   const repaginate = usePagination(geometry);
   const hasSlide = useNavigatorState(state => state.current !== null);
@@ -25,15 +22,7 @@ export function ReaderView() {
   useProgressRecording();
 
   if (hasFailed) {
-    const action = { label: strings.retry, onPress: repaginate };
-    return (
-      <OpeningMessage
-        title={work.title}
-        icon="alert"
-        message={strings.loadFailed}
-        action={action}
-      />
-    );
+    return <OpeningFailure title={work.title} onRetry={repaginate} />;
   }
   if (!hasSlide) {
     return <PageSkeleton />;

@@ -23,7 +23,7 @@ export interface WordListRequest {
   range: TextRange;
 }
 
-export type MarkKind = 'speech' | 'lookup' | 'passage';
+type MarkKind = 'speech' | 'lookup' | 'passage';
 
 export type ReaderSheet =
   | { name: 'contents' | 'search' | 'type' }
@@ -57,7 +57,8 @@ export interface Reader {
   /** Computed on first use. */
   loadContents(): Promise<ContentsEntry[]>;
   turnPage(direction: TurnDirection): void;
-  jumpTo(offset: number): void;
+  /** Saves offset as the position and offers the way back. Resolves once its page is shown. */
+  jumpTo(offset: number): Promise<void>;
   /** Opens and marks range without moving the reading position. */
   visitPassage(range: TextRange): void;
   /** Shows the page that holds offset without recording anything. */
@@ -111,7 +112,7 @@ export function createReader(work: Work, openedWork: OpenedWork): Reader {
     },
     jumpTo(targetOffset) {
       setMark('passage', null);
-      void navigator.jumpTo(targetOffset);
+      return navigator.jumpTo(targetOffset);
     },
     visitPassage(range) {
       setMark('passage', range);

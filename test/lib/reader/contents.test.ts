@@ -20,6 +20,13 @@ test('takes numbered lines as headings when none is annotated', async () => {
   expect(texts).toEqual(['一', '（二）', 'その三', '第四章 春']);
 });
 
+test('nests plain numbers under numbered chapters', async () => {
+  const work = createWork(
+    ['第一章', '一', '二'].map(line => `${line}\n${createProse(10)}`).join('\n'),
+  );
+  expect((await listContents(work)).map(({ depth }) => depth)).toEqual([0, 1, 1]);
+});
+
 test('does not take the numbers of a list as headings', async () => {
   expect(await listContents(createWork('一\n米\n二\n塩\n三\n水'))).toEqual([]);
 });

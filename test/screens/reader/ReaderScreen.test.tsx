@@ -53,7 +53,8 @@ async function renderReader(body: string, passage?: StackParams['Reader']['passa
       </Provider>
     </ServicesContext.Provider>,
   );
-  await screen.findByTestId('pager', {}, WAIT_OPTIONS);
+  // The page numbers are the last part of opening.
+  await screen.findAllByText(/^\d+ \/ \d+$/, { includeHiddenElements: true }, WAIT_OPTIONS);
   return app;
 }
 

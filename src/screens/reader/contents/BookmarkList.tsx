@@ -53,7 +53,7 @@ export function BookmarkList() {
           action={{ icon: 'trash', label: deleteLabel, onPress: () => deleteWithUndo(bookmark) }}
           onPress={() => {
             closeSheet();
-            jumpTo(bookmark.position);
+            void jumpTo(bookmark.position);
           }}
         >
           <Typography variant="quotation" numberOfLines={2}>

@@ -45,7 +45,7 @@ export function ChapterList() {
           isCurrent={index === currentIndex}
           onPress={() => {
             closeSheet();
-            jumpTo(entry.offset);
+            void jumpTo(entry.offset);
           }}
         >
           <Typography

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { searchWork, type SearchMatch } from '../../../lib/reader/searchWork';
 import { useReader } from '../ReaderContext';
 
-export interface TextSearch {
+interface TextSearch {
   status: 'searching' | 'done' | 'failed';
   matches: SearchMatch[];
 }

@@ -85,7 +85,7 @@ export function HighlightEditor(props: HighlightEditorProps) {
           <TextButton label={strings.discard} onPress={onDiscard} />
         </View>
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <ActionButton
           variant="secondary"
           isCompact
@@ -94,13 +94,13 @@ export function HighlightEditor(props: HighlightEditorProps) {
             Keyboard.dismiss();
             void openQuoteCard(highlight);
           }}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
         <ActionButton
           isCompact
           label={isUnsaved ? retry : done}
           onPress={onDone}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
       </View>
     </ScrollView>

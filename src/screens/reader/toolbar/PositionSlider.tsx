@@ -31,7 +31,7 @@ const ChapterMarks = memo(ChapterMarksView);
 
 /** The labels follow the thumb during a drag; the page changes when it is released. */
 export function PositionSlider() {
-  const { storedWork, navigator, setMark, loadContents } = useReader();
+  const { storedWork, jumpTo, loadContents } = useReader();
   const strings = useStrings(readerStrings).toolbar;
   const { formatTimeLeft } = useStrings(formats);
   const { data: entries } = useAsyncResult(loadContents);
@@ -44,8 +44,7 @@ export function PositionSlider() {
   const percentText = `${getWholePercent(index, offset)}%`;
 
   async function jumpToDraggedOffset(targetOffset: number) {
-    setMark('passage', null);
-    await navigator.jumpTo(targetOffset);
+    await jumpTo(targetOffset);
     setDraggedOffset(null);
   }
 
