@@ -11,7 +11,7 @@ import { countRubies, type RubyCounts } from './countRubies';
 import { UsageCounter } from './countUsage';
 import { countWords } from './countWords';
 import { removeDuplicateForms } from './createForms';
-import { addNameEntries, createLexicon, pruneLexicon } from './createLexicon';
+import { addNameEntries, createLexicon, restrictLexicon } from './createLexicon';
 import { readEdictLines } from './edict';
 import { collectEntryFacts } from './entryFacts';
 import { estimateFormCosts } from './formCosts';
@@ -24,11 +24,11 @@ import { selectArchiveForms, selectNameForms } from './selectForms';
 import { SUPPLEMENT_LINES } from './supplement';
 import { readSudachiGroups, readWordNetGroups } from './thesauri';
 import { listTrainingFiles, orderByPopularity } from './trainingWorks';
-import { readUnidicWords, type UnidicWord } from './unidic';
+import { readUnidicWords } from './unidic';
 import { writeDatabase, type DictionaryContent } from './writeDatabase';
 
 const USAGE =
-  'Usage: npm run dictionary:build -- INPUT_DIRECTORY TEXT_DIRECTORY POPULARITY_TSV EXCLUDED_IDS_JSON [--cache DIRECTORY] [--length CHARACTER_COUNT] [--output PATH]';
+  'Usage: npm run build:dictionary -- INPUT_DIRECTORY TEXT_DIRECTORY POPULARITY_TSV EXCLUDED_IDS_JSON [--cache DIRECTORY] [--length CHARACTER_COUNT] [--output PATH]';
 
 /** Each pass segments the text with the costs that the previous one gave. */
 const PRELIMINARY_PASSES = [
@@ -40,11 +40,15 @@ const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     cache: { type: 'string' },
-    length: { type: 'string', default: '40000000' },
+    length: { type: 'string', default: '16000000' },
     output: { type: 'string', default: BUNDLED_DICTIONARY_PATH },
   },
 });
 const [inputDirectory, textDirectory, popularityPath, excludedIdsPath] = positionals;
+
+function getInputPath(relativePath: string): string {
+  return path.join(inputDirectory, relativePath);
+}
 
 /** Runs a corpus pass, or reads its result from the cache directory. */
 async function runPass<Result>(name: string, compute: () => Promise<Result>): Promise<Result> {
@@ -67,23 +71,23 @@ interface Sources {
   files: CorpusFile[];
 }
 
-/** Counts the ruby, and adds the names and the spellings that they attest to the lexicon. */
-async function learnFromRubies(
-  { lexicon, kanji, files }: Sources,
-  unidicWords: UnidicWord[],
-): Promise<RubyCounts> {
-  const nameLines = readEdictLines(path.join(inputDirectory, 'enamdict/usr/share/edict/enamdict'));
+/** Counts the ruby. Returns the lexicon with the names and the spellings that they attest. */
+async function learnFromRubies(files: CorpusFile[], kanji: KanjiDetails[]) {
+  const unidicWords = readUnidicWords(getInputPath('unidic-lite/dicdir/sys.dic'));
+  const edictLines = readEdictLines(getInputPath('edict/usr/share/edict/edict'));
+  const lexicon = createLexicon([...edictLines, ...SUPPLEMENT_LINES], unidicWords, kanji);
+  const nameLines = readEdictLines(getInputPath('enamdict/usr/share/edict/enamdict'));
   const context = { nameFormsByKey: addNameEntries(lexicon, nameLines), entries: lexicon.entries };
   const rubies = await runPass('rubies', () => {
     estimateFormCosts(lexicon, {});
     return countRubies({ ...context, dictionary: createMemoryDictionary(lexicon, kanji) }, files);
   });
-  lexicon.forms = removeDuplicateForms([
+  const forms = removeDuplicateForms([
     ...lexicon.forms,
     ...selectArchiveForms(rubies),
     ...selectNameForms({ ...context, unidicWords }, rubies),
   ]);
-  return rubies;
+  return { rubies, lexicon: restrictLexicon(lexicon, forms) };
 }
 
 async function countCorpusWords({ lexicon, kanji, files }: Sources, rubies: RubyCounts) {
@@ -109,31 +113,37 @@ async function countCorpusWords({ lexicon, kanji, files }: Sources, rubies: Ruby
 }
 
 async function createContent(): Promise<DictionaryContent> {
-  const unidicWords = readUnidicWords(path.join(inputDirectory, 'unidic-lite/dicdir/sys.dic'));
-  const kanji = readKanjiDetails(
-    path.join(inputDirectory, 'kanjidic-xml/usr/share/edict/kanjidic2.xml.gz'),
+  const kanji = readKanjiDetails(getInputPath('kanjidic-xml/usr/share/edict/kanjidic2.xml.gz'));
+  const files = orderByPopularity(
+    listTrainingFiles(textDirectory, excludedIdsPath),
+    popularityPath,
   );
-  const edictLines = readEdictLines(path.join(inputDirectory, 'edict/usr/share/edict/edict'));
-  const sources = {
-    lexicon: createLexicon([...edictLines, ...SUPPLEMENT_LINES], unidicWords, kanji),
-    kanji,
-    files: orderByPopularity(listTrainingFiles(textDirectory, excludedIdsPath), popularityPath),
-  };
-  const rubies = await learnFromRubies(sources, unidicWords);
-  const { formCounts, usageByEntryId } = await countCorpusWords(sources, rubies);
-  const attestedFormIds = new Set([...formCounts.keys(), ...rubies.evidenceByFormId.keys()]);
-  const lexicon = pruneLexicon(sources.lexicon, attestedFormIds);
+  const { rubies, lexicon: fullLexicon } = await learnFromRubies(files, kanji);
+  const { formCounts, usageByEntryId } = await countCorpusWords(
+    { lexicon: fullLexicon, kanji, files },
+    rubies,
+  );
+  const attestedEntryIds = new Set(
+    fullLexicon.forms
+      .filter(({ id }) => formCounts.has(id) || rubies.evidenceByFormId.has(id))
+      .map(form => form.entryId),
+  );
+  // The derived spellings of a word that the archive never uses would only add size.
+  const lexicon = restrictLexicon(
+    fullLexicon,
+    fullLexicon.forms.filter(
+      form => form.source !== 'variant' || attestedEntryIds.has(form.entryId),
+    ),
+  );
   const factsByEntryId = collectEntryFacts(lexicon, {
     estimatedCounts: estimateFormCosts(lexicon, { rubies, formCounts }),
-    attestedEntryIds: new Set(
-      lexicon.forms.filter(form => attestedFormIds.has(form.id)).map(form => form.entryId),
-    ),
+    attestedEntryIds,
     historicalSpellings: rubies.historicalSpellings,
   });
   addRelations(lexicon, factsByEntryId, [
-    ...readWordNetGroups(path.join(inputDirectory, 'nltk_data/corpora')),
+    ...readWordNetGroups(getInputPath('nltk_data/corpora')),
     ...readSudachiGroups(
-      path.join(inputDirectory, 'sudachi-synonyms-dictionary/sudachi-synonyms-dictionary.json'),
+      getInputPath('sudachi-synonyms-dictionary/sudachi-synonyms-dictionary.json'),
     ),
   ]);
   return { lexicon, factsByEntryId, usageByEntryId, kanji };

@@ -17,7 +17,7 @@ import {
   type KanjiReadings,
 } from './spellingVariants';
 import { listStems, type Spelling, type Stem } from './stems';
-import { findKanaPriorCount } from './supplement';
+import { findAttachment, findKanaPriorCount } from './supplement';
 
 // Prior counts are relative to an ordinary spelling of an ordinary word, which has 1.
 const COMMON_WEIGHT = 20;
@@ -93,8 +93,8 @@ export function createSpellingForms(
   const headword = isKana(spelling.text)
     ? getKanaHeadword(entry)
     : getHeadword(entry, spelling.text);
-  const attachment = getAttachment(entry);
-  return [...stems, ...(isPhrase ? [] : stems.flatMap(listShortenedStems))].map(stem =>
+  const attachment = findAttachment(entry.lines) ?? getAttachment(entry);
+  return [...stems, ...(isPhrase || isVariant ? [] : stems.flatMap(listShortenedStems))].map(stem =>
     createForm({
       key: getSpellingKey(stem.text),
       entryId: entry.id,

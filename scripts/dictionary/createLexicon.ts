@@ -47,17 +47,8 @@ export function addNameEntries(lexicon: Lexicon, nameLines: string[]): Map<strin
   );
 }
 
-/** Removes the derived spellings of words that the archive never uses, and the entries without a form. */
-export function pruneLexicon({ entries, forms }: Lexicon, attestedFormIds: Set<string>): Lexicon {
-  const attestedEntryIds = new Set(
-    forms.filter(form => attestedFormIds.has(form.id)).map(form => form.entryId),
-  );
-  const keptForms = forms.filter(
-    form => form.source !== 'variant' || attestedEntryIds.has(form.entryId),
-  );
-  const keptEntryIds = new Set(keptForms.map(form => form.entryId));
-  return {
-    forms: keptForms,
-    entries: new Map([...entries].filter(([id]) => keptEntryIds.has(id))),
-  };
+/** Returns the lexicon of the given forms, without the entries that have none. */
+export function restrictLexicon({ entries }: Lexicon, forms: LexiconForm[]): Lexicon {
+  const entryIds = new Set(forms.map(form => form.entryId));
+  return { forms, entries: new Map([...entries].filter(([id]) => entryIds.has(id))) };
 }

@@ -2,6 +2,7 @@ import { isKana } from '../../src/lib/japanese/scripts';
 import { addCount, groupBy, sumBy } from './collections';
 import type { RubyCounts, RubyEvidence } from './countRubies';
 import { isUsuallyKana, type Lexicon, type LexiconEntry, type LexiconForm } from './lexicon';
+import { USUALLY_LITERAL_KEYS } from './supplement';
 
 export interface CorpusCounts {
   rubies?: Pick<RubyCounts, 'evidenceByFormId' | 'contradictionsByKey'>;
@@ -17,23 +18,31 @@ export const REFERENCE_WORD_COUNT = 10_000_000;
 
 const CONTEXT_INDEXES = [0, 1, 2];
 /** The weight of a selective ruby, where one from a fully annotated work has 1. */
-const SELECTIVE_RUBY_WEIGHT = Number(process.env.A ?? 0.2);
-/** A reading that no dictionary lists is usually annotated, so it is rarer in bare text. */
-const ARCHIVE_FORM_WEIGHT = Number(process.env.B ?? 0.4);
+const SELECTIVE_RUBY_WEIGHT = 0.25;
+/** A name, or a reading that no dictionary lists, is usually annotated, so it is rarer in bare text. */
+const ARCHIVE_FORM_WEIGHT = 0.4;
 /** The more often a spelling occurs, the less its few ruby say about the rest. */
-const PRIOR_WEIGHT_PER_OCCURRENCE = Number(process.env.C ?? 0.003);
-const MIN_PRIOR_WEIGHT = Number(process.env.D ?? 0.3);
-const CONTEXT_SMOOTHING_WEIGHT = Number(process.env.E ?? 2);
+const PRIOR_WEIGHT_PER_OCCURRENCE = 0.003;
+const MIN_PRIOR_WEIGHT = 0.3;
+/** Even fully annotated works give a number a ruby only when it is read irregularly. */
+const NUMBER_RUBY_WEIGHT = 0.02;
+const REGULAR_NUMERAL_WEIGHT = 1000;
+const NUMBER_PATTERN = /^[一二三四五六七八九十百千万]+$/;
+const REGULAR_NUMBER_READING_PATTERN =
+  /^(?:いち|に|さん|よん|ご|ろく|しち|はち|きゅう|じゅう|ひゃく|せん|まん)+$/;
+const CONTEXT_SMOOTHING_WEIGHT = 2;
 /** The shares of an entry's count that its unseen spellings are assumed to have. */
 const VARIANT_SHARE = 0.002;
 const RARELY_KANA_SHARE = 0.03;
 const SINO_JAPANESE_KANA_SHARE = 0.004;
 const USUALLY_KANA_SHARE = 1;
+/** By length: a word of one or two kana is usually a scrap of a longer one. */
 const SHORT_KANA_WEIGHTS = [0, 0.03, 0.5];
 const KANA_PRIOR_WEIGHT = 0.3;
 const MAX_OBSERVED_RATIO_BASE = 4;
-const ENTRY_COUNT_EXPONENT = Number(process.env.F ?? 0.5);
+const ENTRY_COUNT_EXPONENT = 0.5;
 const NO_ENTRY_COST = 1.5;
+const USUALLY_LITERAL_COST = 5;
 /** Keeps a phrase such as と云う behind the word that the user pressed. */
 const EXPRESSION_COST = 2;
 
@@ -42,6 +51,23 @@ function getEvidenceCounts(evidence: RubyEvidence | undefined, weight = 1): numb
     evidence
       ? weight * (evidence.ordinary[index] + SELECTIVE_RUBY_WEIGHT * evidence.selective[index])
       : 0,
+  );
+}
+
+function getEvidenceWeight(form: LexiconForm, entries: Lexicon['entries']): number {
+  if (NUMBER_PATTERN.test(form.key)) {
+    return NUMBER_RUBY_WEIGHT;
+  }
+  return form.source === 'archive' || entries.get(form.entryId ?? -1)?.isName
+    ? ARCHIVE_FORM_WEIGHT
+    : 1;
+}
+
+function isRegularNumeral(form: LexiconForm): boolean {
+  return (
+    NUMBER_PATTERN.test(form.key) &&
+    REGULAR_NUMBER_READING_PATTERN.test(form.stemReading) &&
+    form.source === 'dictionary'
   );
 }
 
@@ -56,20 +82,24 @@ function toCost(count: number): number {
 /** The segmenter counts a spelling; its ruby divide that count among the readings. */
 function estimateKanjiForms(
   forms: LexiconForm[],
+  { entries }: Lexicon,
   { rubies, formCounts, entryCounts }: EstimationCounts,
 ): number[] {
   const formEvidence = forms.map(form =>
-    getEvidenceCounts(
-      rubies?.evidenceByFormId.get(form.id),
-      form.source === 'archive' ? ARCHIVE_FORM_WEIGHT : 1,
-    ),
+    getEvidenceCounts(rubies?.evidenceByFormId.get(form.id), getEvidenceWeight(form, entries)),
   );
-  const contradictions = getEvidenceCounts(rubies?.contradictionsByKey.get(forms[0].key));
+  const { key } = forms[0];
+  const contradictions = getEvidenceCounts(
+    rubies?.contradictionsByKey.get(key),
+    NUMBER_PATTERN.test(key) ? NUMBER_RUBY_WEIGHT : 1,
+  );
   const totals = CONTEXT_INDEXES.map(
     index => contradictions[index] + sumBy(formEvidence, counts => counts[index]),
   );
-  const priors = forms.map(
-    form => form.priorCount * (1 + (entryCounts.get(form.entryId) ?? 0)) ** ENTRY_COUNT_EXPONENT,
+  const priors = forms.map(form =>
+    isRegularNumeral(form)
+      ? form.priorCount * REGULAR_NUMERAL_WEIGHT
+      : form.priorCount * (1 + (entryCounts.get(form.entryId) ?? 0)) ** ENTRY_COUNT_EXPONENT,
   );
   const priorTotal = sum(priors);
   const occurrenceCount = sumBy(forms, form => formCounts?.get(form.id) ?? 0);
@@ -119,10 +149,9 @@ function estimateKanaForms(
   const groupCount = sumBy(forms, form => formCounts?.get(form.id) ?? 0);
   const observedRatio = formCounts ? groupCount / sum(weights) : 1;
   // A short form that far exceeds its prior is absorbing scraps of other words.
-  const maxRatio =
-    forms[0].attachment === 'particle'
-      ? Infinity
-      : MAX_OBSERVED_RATIO_BASE ** (forms[0].key.length + 1);
+  const maxRatio = ['particle', 'copula'].includes(forms[0].attachment ?? '')
+    ? Infinity
+    : MAX_OBSERVED_RATIO_BASE ** (forms[0].key.length + 1);
   return forms.map((form, index) => {
     const count = weights[index] * (KANA_PRIOR_WEIGHT + Math.min(observedRatio, maxRatio));
     form.cost = toCost(count);
@@ -131,6 +160,7 @@ function estimateKanaForms(
 }
 
 function adjustCost(form: LexiconForm, { entries }: Lexicon, entryCount: number): void {
+  form.cost += USUALLY_LITERAL_KEYS.has(form.key) ? USUALLY_LITERAL_COST : 0;
   if (isKana(form.key)) {
     return;
   }
@@ -175,10 +205,12 @@ export function estimateFormCosts(
   );
   // The second round knows from the first how frequent each entry is in its other spellings.
   estimateGroups(kanjiGroups, forms =>
-    estimateKanjiForms(forms, { ...counts, entryCounts: new Map() }),
+    estimateKanjiForms(forms, lexicon, { ...counts, entryCounts: new Map() }),
   );
   const entryCounts = countEntries(estimatedCounts);
-  estimateGroups(kanjiGroups, forms => estimateKanjiForms(forms, { ...counts, entryCounts }));
+  estimateGroups(kanjiGroups, forms =>
+    estimateKanjiForms(forms, lexicon, { ...counts, entryCounts }),
+  );
   estimateGroups(kanaGroups, forms =>
     estimateKanaForms(forms, lexicon, { ...counts, entryCounts }),
   );

@@ -1,4 +1,4 @@
-import { isKana } from '../../src/lib/japanese/scripts';
+import { isKana, isKanji } from '../../src/lib/japanese/scripts';
 import { sumBy } from './collections';
 import type { RubyCounts, RubyEvidence } from './countRubies';
 import type { LexiconEntry, LexiconForm } from './lexicon';
@@ -7,8 +7,8 @@ import { getWordKey, type UnidicWord } from './unidic';
 const MIN_WORK_COUNT = 2;
 const MIN_SINGLE_WORK_RUBY_COUNT = 3;
 const MIN_DISTINCTIVE_NAME_LENGTH = 3;
-/** Old texts print a determiner without kana, so 其道 looks like a compound. */
-const DETERMINER_PATTERN = /^[其此彼我或]/;
+/** Old texts print a determiner without kana, so 其道 looks like a compound, as does 千人. */
+const DETERMINER_PATTERN = /^[其此彼我或一二三四五六七八九十百千万]/;
 
 function isAttested(form: LexiconForm, evidence: RubyEvidence | undefined): boolean {
   if (!evidence) {
@@ -21,10 +21,17 @@ function isAttested(form: LexiconForm, evidence: RubyEvidence | undefined): bool
   );
 }
 
+/** 此子《このこ》 is a determiner and a noun, not the entry 海鼠子 that sounds the same. */
+function isCoincidence({ key, headword }: LexiconForm): boolean {
+  return (
+    key.length > 1 && DETERMINER_PATTERN.test(key) && isKanji(headword[0]) && headword[0] !== key[0]
+  );
+}
+
 /** Returns the forms known only from ruby that occur often enough not to be a misprint or a pun. */
 export function selectArchiveForms(counts: RubyCounts): LexiconForm[] {
-  return [...counts.archiveForms.values()].filter(form =>
-    isAttested(form, counts.evidenceByFormId.get(form.id)),
+  return [...counts.archiveForms.values()].filter(
+    form => isAttested(form, counts.evidenceByFormId.get(form.id)) && !isCoincidence(form),
   );
 }
 
@@ -48,7 +55,10 @@ export function selectNameForms(
       if (key.length > 1 ? evidence : isAttested(form, evidence)) {
         return true;
       }
-      if (!counts.nameRunCounts.has(key) || DETERMINER_PATTERN.test(key)) {
+      if (
+        !counts.nameRunCounts.has(key) ||
+        (key.length < MIN_DISTINCTIVE_NAME_LENGTH && DETERMINER_PATTERN.test(key))
+      ) {
         return false;
       }
       const isSurname = entries

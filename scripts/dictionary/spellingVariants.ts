@@ -1,4 +1,5 @@
 import type { KanjiDetails } from '../../src/lib/dictionary/types';
+import { NUMERAL_PATTERN } from '../../src/lib/dictionary/matchSpellings';
 import { voiceFirstKana } from '../../src/lib/japanese/kana';
 import { KANJI_CHARACTERS } from '../../src/lib/japanese/scripts';
 import type { Spelling, Stem } from './stems';
@@ -33,14 +34,18 @@ function combineOptions(optionLists: string[][]): string[] {
 
 /** Okurigana that come from a verb's continuative form, or that old texts often leave out. */
 const OMISSIBLE_OKURIGANA_PATTERN =
-  /^(?:[^のにがともぞ]{0,2}[いきぎしちびみりえけげせてべめれ]|[っのか]|[やら]か|かに|[らずだ])$/;
+  /^(?:[^のにがともぞ]{0,2}[いきぎしちびみりえけげせてべめれ]|[っの]|[やら]か|かに|[らずだ])$/;
 const KANJI_PAIR_PATTERN = /^(お?)([一-鿿])([一-鿿])([ぁ-ゖ]*)$/;
 
 /** Returns how many of a segment's okurigana may be dropped from its start. */
 function countOmissibleKana(
-  { okurigana }: Segment,
+  { kanji, okurigana }: Segment,
   conjugationClass: Stem['conjugationClass'],
 ): number {
+  if (okurigana === 'か' && !conjugationClass) {
+    // 静か may lose its か, but 五か年 is not 五年.
+    return NUMERAL_PATTERN.test(kanji) ? 0 : 1;
+  }
   if (conjugationClass) {
     // An ichidan or しく stem keeps its last kana, which the eye reads as part of the ending.
     return /^(?:godan|adjective)/.test(conjugationClass)

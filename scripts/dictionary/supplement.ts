@@ -1,3 +1,4 @@
+import type { Attachment } from '../../src/lib/dictionary/types';
 import type { EdictLine } from './edict';
 
 /** Classical function words and senses that EDICT lacks, in its notation. The wording is ours. */
@@ -32,6 +33,7 @@ export const SUPPLEMENT_LINES = [
   '物す [ものす] /(vs-c,vt) (arch) to do/to write/to make/',
   '此処に [ここに] /(adv) (1) (uk) here/in this place/(conj) (2) (uk) (litf) hereupon/thus/(P)/',
   'をば /(prt) (arch) marks an emphasized direct object/(P)/',
+  '夫れ [それ] /(pn) (1) (uk) that/it/(conj) (2) (uk) (arch) now (opening a discourse)/(P)/',
 ];
 
 /** EDICT lists these as words that do not conjugate. */
@@ -72,7 +74,7 @@ const KANA_PRIOR_COUNTS: [count: number, words: string][] = [
   ],
   [
     300,
-    'いと いと adv|斯かる かかる adj-pn|斯く かく adv|たり たり aux-v|然りとは さりとは exp|果て はて n|今日 きょう n-t',
+    'いと いと adv|斯かる かかる adj-pn|斯く かく adv|たり たり aux-v|然りとは さりとは exp|果て はて n|損ねる そこねる v1|今日 きょう n-t',
   ],
   [
     60,
@@ -96,4 +98,24 @@ export function findKanaPriorCount(lines: EdictLine[]): number | undefined {
       KANA_PRIOR_COUNTS_BY_WORD.get(`${spelling} ${reading} ${senses[0].codes[0]}`),
     )
     .find(count => count !== undefined);
+}
+
+/** Idioms whose spelling is far more often a word and a particle. */
+export const USUALLY_LITERAL_KEYS = new Set([
+  'それは',
+  'これは',
+  'あれは',
+  '今日は',
+  '今晩は',
+  '物の',
+  '何にか',
+]);
+
+const ATTACHMENTS: Record<string, Attachment | undefined> = {
+  '也 なり': 'copula',
+  '成る なる': 'afterAdverbial',
+};
+
+export function findAttachment(lines: EdictLine[]): Attachment | undefined {
+  return lines.map(({ spelling, reading }) => ATTACHMENTS[`${spelling} ${reading}`]).find(Boolean);
 }

@@ -36,7 +36,10 @@ function countMatches(text: string, pattern: RegExp): number {
   return text.length - text.replace(pattern, '').length;
 }
 
-export function readTrainingWork({ workId, path }: CorpusFile): TrainingWork {
+export function readTrainingWork({
+  workId,
+  path,
+}: Pick<CorpusFile, 'workId' | 'path'>): TrainingWork {
   const paragraphs = getBodyParagraphs(parseWork(readCorpusText(path))).map(paragraph => ({
     text: paragraph.text,
     rubies: getReadings([paragraph])

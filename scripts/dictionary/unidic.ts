@@ -95,8 +95,8 @@ function indexEntries(entries: LexiconEntry[]): Map<string, LexiconEntry[]> {
 function setOrigin(entry: LexiconEntry, { origin, sourceWord }: UnidicWord): void {
   entry.origin ??= origin;
   const glossText = entry.senses[0].glosses.join(' ').toLowerCase();
-  if (sourceWord && !entry.loanSource && glossText.includes(sourceWord.toLowerCase())) {
-    entry.loanSource = { language: null, word: sourceWord };
+  if (sourceWord && !entry.loanSource?.word && glossText.includes(sourceWord.toLowerCase())) {
+    entry.loanSource = { language: entry.loanSource?.language ?? null, word: sourceWord };
   }
 }
 

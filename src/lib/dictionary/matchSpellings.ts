@@ -27,10 +27,11 @@ const COUNTED_BONUS = 2;
 const SCRIPT_MISMATCH_COST = 4.5;
 const KANA_SIZE_MISMATCH_COST = 7;
 const SPLIT_KATAKANA_COST = 4;
-const NUMERAL_PATTERN = /[0-9０-９〇一二三四五六七八九十百千万廿何幾数]/;
+export const NUMERAL_PATTERN = /[0-9０-９〇一二三四五六七八九十百千万廿何幾数]/;
 const SMALL_KANA_PATTERN = /[ゃゅょっャュョッ]/;
 const NON_INITIAL_CHARACTERS = '々ゃゅょャュョッーぁぃぅぇぉァィゥェォ';
 const CLOSING_BRACKETS = '」』）〕】';
+const ADVERBIAL_ENDINGS = 'にとくうもはばやかで';
 const FIRST_KATAKANA = 'ァ';
 
 function isHiraganaAt(text: AnalysisText, index: number): boolean {
@@ -46,6 +47,10 @@ function isAttached(
   switch (attachment) {
     case 'particle':
       return !isSeparatorAt(text, start - 1) || CLOSING_BRACKETS.includes(text.text[start - 1]);
+    case 'copula':
+      return !isSeparatorAt(text, start - 1) && !'にと'.includes(text.keyText[start - 1]);
+    case 'afterAdverbial':
+      return isSeparatorAt(text, start - 1) || ADVERBIAL_ENDINGS.includes(text.keyText[start - 1]);
     case 'prefix':
       return isKanjiAt(text, end) || (isHiraganaAt(text, start) && !isSeparatorAt(text, end));
     case 'suffix':

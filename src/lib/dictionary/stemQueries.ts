@@ -55,10 +55,12 @@ export function listStemQueries(
     return queries;
   }
   const historicalKanaCost = getHistoricalKanaCost(text, start);
-  const mayBeVoiced =
-    isKanjiAt(text, start - 1) &&
-    isKanaAt(text, start) &&
-    devoiceFirstKana(keyText[start]) !== keyText[start];
+  // The printed kana is used, because the key has lost the difference between ぢ and じ.
+  const unvoicedKana =
+    isKanjiAt(text, start - 1) && isKanaAt(text, start)
+      ? devoiceFirstKana(text.text[start])
+      : text.text[start];
+  const unvoicedKey = unvoicedKana === text.text[start] ? null : foldKana(unvoicedKana);
   let hasRepeatMark = false;
   for (let end = start + 1; end <= start + maxLength && !isSeparatorAt(text, end - 1); end++) {
     hasRepeatMark ||= keyText[end - 1] === '〵';
@@ -75,11 +77,11 @@ export function listStemQueries(
         respelling: 'historicalKana',
       });
     }
-    if (mayBeVoiced && key.length > 1) {
+    if (unvoicedKey && key.length > 1) {
       queries.push({
         start,
         end,
-        key: devoiceFirstKana(modernKey),
+        key: unvoicedKey + modernKey.slice(1),
         cost: VOICING_COST,
         respelling: 'voicing',
       });

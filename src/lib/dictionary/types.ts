@@ -78,7 +78,8 @@ export interface WordForm {
   attachment: Attachment | null;
 }
 
-export type Attachment = 'particle' | 'prefix' | 'suffix' | 'counter';
+/** なり is the copula after a noun, and the verb なる after an adverbial such as に or 白く. */
+export type Attachment = 'particle' | 'prefix' | 'suffix' | 'counter' | 'copula' | 'afterAdverbial';
 
 /** Data access. Each method answers a batch; a missing key is absent from the result. */
 export interface Dictionary {

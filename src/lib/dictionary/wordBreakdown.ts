@@ -16,6 +16,7 @@ export interface WordBreakdown {
 /** The cost of a part whose reading is not heard in the whole word. */
 const UNHEARD_PART_COST = 8;
 const MIN_KANA_PART_LENGTH = 3;
+const KANJI_PAIR_LENGTH = 2;
 
 function isHeardInWord(part: Match, { headword, reading }: Word): boolean {
   const position = { hasTextBefore: part.start > 0, hasTextAfter: part.end < headword.length };
@@ -23,6 +24,10 @@ function isHeardInWord(part: Match, { headword, reading }: Word): boolean {
 }
 
 async function findParts(dictionary: Dictionary, word: Word): Promise<Word[]> {
+  if (word.entry?.origin === 'sinoJapanese' && word.headword.length <= KANJI_PAIR_LENGTH) {
+    // Its parts are its kanji.
+    return [];
+  }
   const text = createAnalysisText({ text: word.headword }, detectProseStyle(word.headword));
   const { length } = text.text;
   const lattice = (await buildLattice(dictionary, text))
@@ -30,14 +35,15 @@ async function findParts(dictionary: Dictionary, word: Word): Promise<Word[]> {
     .map(match =>
       isHeardInWord(match, word) ? match : { ...match, cost: match.cost + UNHEARD_PART_COST },
     );
-  const parts = await createWords(dictionary, text, findBestPath(text, lattice));
+  const path = findBestPath(text, lattice);
+  const parts = await createWords(dictionary, text, path);
   // Scraps of kana match some word by chance.
   const realParts = parts.filter(
     part =>
       part.entry && (containsKanji(part.surface) || part.surface.length >= MIN_KANA_PART_LENGTH),
   );
-  const isSimpleWord = word.entry !== null && realParts.length < 2;
-  return isSimpleWord ? [] : realParts;
+  const isTransparent = realParts.length > 1 && path.every(match => isHeardInWord(match, word));
+  return word.entry === null || isTransparent ? realParts : [];
 }
 
 async function findKanji(dictionary: Dictionary, text: string): Promise<KanjiDetails[]> {

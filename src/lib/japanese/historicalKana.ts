@@ -1,6 +1,5 @@
 import { changeVowel, convertToHiragana, getVowel } from './kana';
 import { expandRepeatMarks } from './repeatMarks';
-import { KANJI_CHARACTERS } from './scripts';
 
 function createTranslator(source: string, target: string): (text: string) => string {
   const pattern = new RegExp(`[${source}]`, 'g');
@@ -51,36 +50,6 @@ export function modernizeReading(reading: string): string {
       reduceYRow,
     )
     .replace(/つ(?=[ぱぴぷぺぽ])/g, 'っ');
-}
-
-const RUNNING_TEXT_RULES: [pattern: RegExp, replacement: (match: string) => string][] = [
-  // After a kanji, は and へ are particles unless an inflection follows.
-  [
-    new RegExp(
-      `(?<=[${KANJI_CHARACTERS}])(?:[ひふ](?![とら]り)|は(?=[ずぬねれせむ]|ざ[るり]|な[いかくけ])|へ(?=[ばどるずぬ]|[たて][、。]|ま[すしせ])|ほ(?=う))`,
-      'gu',
-    ),
-    softenHRow,
-  ],
-  [/(?<=い|しま|もら|おも|ちが)[ひふ]|(?<=とい|しま)[はへ]|(?<=さ|ゆ)へ|(?<=な)ほ/g, softenHRow],
-  [
-    /(?:(?<=[でま])せ|[やさ]|(?<=[だたかあな])ら)う|かう(?=[いし])/g,
-    match => contractLongVowel(match[0]),
-  ],
-  [new RegExp(`(?<=[${KANJI_CHARACTERS}あかがだなまやいもら])つ(?=[たて])`, 'gu'), () => 'っ'],
-  [/(?<=[きずやもじそ]|ち[よょ])つ(?=と)/g, () => 'っ'],
-  [/(?<=[じち])や(?=[なあっ])|(?<=ち)よ(?=[っいう])/g, reduceYRow],
-];
-
-/**
- * Respells the unambiguous historical spellings of running text, such as 思ふ, 云つて and でせう.
- * It has no dictionary, so particles and doubtful cases stay as they are.
- */
-export function modernizeRunningText(text: string): string {
-  return RUNNING_TEXT_RULES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    replaceObsoleteKana(expandRepeatMarks(text)),
-  );
 }
 
 /**
