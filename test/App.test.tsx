@@ -15,7 +15,7 @@ const { recovery, retry, tabs } = commonStrings.en;
 test('the app renders its first screen with the phone versions of its libraries', async () => {
   const { services } = await createTestServices();
   render(<App services={services} />);
-  expect(await screen.findByRole('tab', { name: tabs.Discover })).toBeSelected();
+  expect(await screen.findByRole('button', { name: tabs.Discover })).toBeSelected();
 });
 
 test('launch opens neither the dictionary nor the model before the first screen', async () => {
@@ -24,7 +24,7 @@ test('launch opens neither the dictionary nor the model before the first screen'
   const loadModel = jest.spyOn(services.inferenceRuntime, 'loadModel');
   services.splashScreen.hideSplash = () => new Promise(() => undefined);
   render(<App services={services} />);
-  await screen.findByRole('tab', { name: tabs.Discover });
+  await screen.findByRole('button', { name: tabs.Discover });
   expect([openDictionary.mock.calls, loadModel.mock.calls]).toEqual([[], []]);
 });
 
@@ -47,5 +47,5 @@ test('a rendering error shows a recovery screen that leads back to the app', asy
   await screen.findByText(recovery.rendering);
   getCatalogue.mockRestore();
   fireEvent.press(screen.getByRole('button', { name: retry }));
-  expect(await screen.findByRole('tab', { name: tabs.Discover })).toBeVisible();
+  expect(await screen.findByRole('button', { name: tabs.Discover })).toBeVisible();
 });

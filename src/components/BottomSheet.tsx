@@ -1,8 +1,11 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react';
 import {
+  AccessibilityInfo,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
+  TextInput,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -19,6 +22,7 @@ import { useBackButton } from '../hooks/useBackButton';
 import { useStrings } from '../hooks/useStrings';
 import { commonStrings } from '../i18n/common';
 import { durations, shadows, sizes } from '../theme/tokens';
+import { scheduleScreenReaderAction } from './screenReader';
 import { SheetPortal } from './SheetHost';
 import { Typography } from './Typography';
 
@@ -36,6 +40,21 @@ interface BottomSheetProps {
   isBackdropClear?: boolean;
 }
 
+/** Returns the ref of the view that takes the screen reader's focus, unless a text input has it. */
+function useInitialFocus() {
+  const focusTarget = useRef<View>(null);
+  useEffect(
+    () =>
+      scheduleScreenReaderAction(() => {
+        if (focusTarget.current && !TextInput.State.currentlyFocusedInput()) {
+          AccessibilityInfo.sendAccessibilityEvent(focusTarget.current, 'focus');
+        }
+      }),
+    [],
+  );
+  return focusTarget;
+}
+
 function SheetFrame(props: PropsWithChildren<BottomSheetProps>) {
   const { isOpen, onClose, title, heightFraction, isBackdropClear, children } = props;
   const strings = useStrings(commonStrings);
@@ -43,6 +62,7 @@ function SheetFrame(props: PropsWithChildren<BottomSheetProps>) {
   const { height: windowHeight } = useWindowDimensions();
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const focusTarget = useInitialFocus();
 
   useBackButton(isOpen, onClose);
   useEffect(() => {
@@ -82,13 +102,20 @@ function SheetFrame(props: PropsWithChildren<BottomSheetProps>) {
       )}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <Pressable
+          ref={title === undefined ? focusTarget : undefined}
           role="button"
           aria-label={strings.close}
           onPress={onClose}
           className="grow"
           style={{ minHeight: insets.top + sizes.gutter }}
         />
-        <Animated.View style={[styles.slider, slideStyle]}>
+        <Animated.View
+          style={[
+            styles.slider,
+            { paddingLeft: insets.left, paddingRight: insets.right },
+            slideStyle,
+          ]}
+        >
           <View
             className="w-full max-w-content shrink self-center rounded-t-sheet bg-elevatedBackground"
             style={[
@@ -103,9 +130,11 @@ function SheetFrame(props: PropsWithChildren<BottomSheetProps>) {
               <View className="px-gutter pb-3 pt-2.5">
                 <View className="h-1 w-9 self-center rounded-full bg-divider" />
                 {title !== undefined && (
-                  <Typography role="heading" variant="title" numberOfLines={2} className="mt-4">
-                    {title}
-                  </Typography>
+                  <View ref={focusTarget} accessible role="heading" className="mt-4">
+                    <Typography variant="title" numberOfLines={2}>
+                      {title}
+                    </Typography>
+                  </View>
                 )}
               </View>
             </GestureDetector>
@@ -134,8 +163,16 @@ export function BottomSheet(props: PropsWithChildren<BottomSheetProps>) {
     return () => clearTimeout(timeout);
   }, [isOpen]);
 
+  // A keyboard that is already open would cover the sheet. This precedes the children's autoFocus.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      return () => Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   return isOpen || isMounted ? (
-    <SheetPortal>
+    <SheetPortal isClosing={!isOpen}>
       <SheetFrame {...props} />
     </SheetPortal>
   ) : null;

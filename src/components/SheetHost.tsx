@@ -11,7 +11,12 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-type SetSheet = (id: string, sheet: ReactNode) => void;
+interface Sheet {
+  content: ReactNode;
+  isClosing: boolean;
+}
+
+type SetSheet = (id: string, sheet: Sheet | null) => void;
 
 const SetSheetContext = createContext<SetSheet | null>(null);
 const IsSheetOpenContext = createContext(false);
@@ -21,22 +26,29 @@ const IsSheetOpenContext = createContext(false);
  * Unlike Modal it stays in the screen's window, so gestures, snackbars and navigation work in a sheet.
  */
 export function SheetHost({ children }: PropsWithChildren) {
-  const [sheetsById, setSheetsById] = useState<Record<string, ReactNode>>({});
+  const [sheetsById, setSheetsById] = useState<Record<string, Sheet | null>>({});
   const setSheet = useCallback<SetSheet>(
     (id, sheet) => setSheetsById(previous => ({ ...previous, [id]: sheet })),
     [],
   );
   const openSheets = Object.entries(sheetsById).filter(([, sheet]) => sheet !== null);
   const isSheetOpen = openSheets.length > 0;
+  // On Android, gesture handlers receive touches through a view that has no background.
+  const isTouchBlocked = openSheets.some(([, sheet]) => !sheet?.isClosing);
 
   return (
     <SetSheetContext.Provider value={setSheet}>
       <IsSheetOpenContext.Provider value={isSheetOpen}>
-        <View className="flex-1" aria-hidden={isSheetOpen} collapsable={false}>
+        <View
+          className="flex-1"
+          aria-hidden={isSheetOpen}
+          pointerEvents={isTouchBlocked ? 'none' : 'auto'}
+          collapsable={false}
+        >
           {children}
         </View>
         {openSheets.map(([id, sheet]) => (
-          <Fragment key={id}>{sheet}</Fragment>
+          <Fragment key={id}>{sheet?.content}</Fragment>
         ))}
       </IsSheetOpenContext.Provider>
     </SetSheetContext.Provider>
@@ -44,13 +56,16 @@ export function SheetHost({ children }: PropsWithChildren) {
 }
 
 /** Renders children in the nearest SheetHost, where they see only the contexts above that host. */
-export function SheetPortal({ children }: PropsWithChildren) {
+export function SheetPortal({ isClosing, children }: PropsWithChildren<{ isClosing: boolean }>) {
   const id = useId();
   const setSheet = useContext(SetSheetContext);
   if (!setSheet) {
     throw new Error('SheetPortal requires a SheetHost ancestor');
   }
-  useLayoutEffect(() => setSheet(id, children), [setSheet, id, children]);
+  useLayoutEffect(
+    () => setSheet(id, { content: children, isClosing }),
+    [setSheet, id, children, isClosing],
+  );
   useLayoutEffect(() => () => setSheet(id, null), [setSheet, id]);
   return null;
 }

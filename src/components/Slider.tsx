@@ -72,7 +72,8 @@ export function Slider(props: PropsWithChildren<SliderProps>) {
     <GestureDetector gesture={useCompetingGestures(pan, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" does not give iOS the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

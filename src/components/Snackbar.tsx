@@ -20,33 +20,43 @@ export interface Notice {
 const ShowNoticeContext = createContext<((notice: Notice) => void) | null>(null);
 
 function Snackbar({ notice, onDismiss }: { notice: Notice; onDismiss(): void }) {
-  const { bottom } = useSafeAreaInsets();
   const { message, action } = notice;
+  return (
+    <View
+      role="alert"
+      className="min-h-button w-full max-w-content flex-row items-center gap-4 self-center rounded-button bg-snackbar px-4"
+      style={shadows.card}
+    >
+      <Typography color="onSnackbar" className="flex-1 py-3">
+        {message}
+      </Typography>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="snackbarAction"
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** It stays mounted, because KeyboardAvoidingView ignores a keyboard that opened before it mounted. */
+function SnackbarArea({ children }: PropsWithChildren) {
+  const { bottom, left, right } = useSafeAreaInsets();
+  // Above the tab bar and the reader's foot.
+  const marginBottom = bottom + sizes.row + sizes.gutter / 2;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       pointerEvents="box-none"
       className="absolute inset-0 justify-end px-4"
     >
-      <View
-        role="alert"
-        className="min-h-button w-full max-w-content flex-row items-center gap-4 self-center rounded-button bg-snackbar px-4"
-        // Above the tab bar and the reader's foot.
-        style={[shadows.card, { marginBottom: bottom + sizes.row + sizes.gutter / 2 }]}
-      >
-        <Typography color="onSnackbar" className="flex-1 py-3">
-          {message}
-        </Typography>
-        {action && (
-          <TextButton
-            label={action.label}
-            color="snackbarAction"
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
-        )}
+      <View pointerEvents="box-none" style={{ marginBottom, marginLeft: left, marginRight: right }}>
+        {children}
       </View>
     </KeyboardAvoidingView>
   );
@@ -79,7 +89,9 @@ export function SnackbarHost({ children }: PropsWithChildren) {
   return (
     <ShowNoticeContext.Provider value={setNotice}>
       {children}
-      {notice && <Snackbar notice={notice} onDismiss={() => setNotice(null)} />}
+      <SnackbarArea>
+        {notice && <Snackbar notice={notice} onDismiss={() => setNotice(null)} />}
+      </SnackbarArea>
     </ShowNoticeContext.Provider>
   );
 }

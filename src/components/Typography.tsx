@@ -1,5 +1,7 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, useContext, useEffect, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { typeScale } from '../theme/tokens';
+import { scheduleAnnouncement } from './screenReader';
 
 const VARIANTS = {
   figure: { size: 'text-figure', font: 'bold' },
@@ -47,6 +49,9 @@ const SUBSTITUTE_FONT_CLASSES: Partial<Record<Font, string>> = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** A phone sets a whole paragraph at the line height of one span, so nested text keeps the outer one. */
+const OuterLineHeightContext = createContext<number | null>(null);
+
 type Font = keyof typeof FONT_CLASSES;
 
 export type TextColor = keyof typeof COLOR_CLASSES;
@@ -72,22 +77,35 @@ function substituteSwappedGlyphs(child: ReactNode, font: Font): ReactNode {
   );
 }
 
+/** Neither phone speaks a Text because of its role or aria-live. */
+function useLiveRegion({ role, 'aria-live': liveMode }: TextProps, children: ReactNode): void {
+  const isLive = role === 'alert' || role === 'status' || liveMode === 'polite';
+  const message = isLive && typeof children === 'string' ? children : null;
+  useEffect(() => (message ? scheduleAnnouncement(message) : undefined), [message]);
+}
+
 /** All text outside the page. className is for layout; size, font and colour are props. */
 export function Typography({
   variant = 'body',
   font = VARIANTS[variant].font,
   color = 'foreground',
   className = '',
+  style,
   children,
   ...textProps
 }: TypographyProps) {
+  const outerLineHeight = useContext(OuterLineHeightContext);
+  useLiveRegion(textProps, children);
   return (
     <Text
       className={`${VARIANTS[variant].size} ${FONT_CLASSES[font]} ${COLOR_CLASSES[color]} ${className}`}
+      style={outerLineHeight === null ? style : [{ lineHeight: outerLineHeight }, style]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
     >
-      {Children.map(children, child => substituteSwappedGlyphs(child, font))}
+      <OuterLineHeightContext.Provider value={outerLineHeight ?? typeScale[variant].lineHeight}>
+        {Children.map(children, child => substituteSwappedGlyphs(child, font))}
+      </OuterLineHeightContext.Provider>
     </Text>
   );
 }

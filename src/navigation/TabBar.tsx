@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       className="border-t border-divider bg-background"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View role="tablist" className="w-full max-w-content flex-row self-center">
         {state.routes.map((route, index) => {

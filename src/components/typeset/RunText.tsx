@@ -67,6 +67,8 @@ export function RunText({ run, color }: { run: TextRun; color: string }) {
   const isStacked = run.orientation === 'stacked';
   return (
     <Text
+      // NativeWind would add eight hooks to each of a page's many runs.
+      cssInterop={false}
       allowFontScaling={false}
       testID={`run-${run.role}`}
       style={[styles.run, isStacked ? getStackedStyle(run) : getSingleRowStyle(run), { color }]}

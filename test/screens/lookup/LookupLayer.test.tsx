@@ -107,7 +107,7 @@ test('the web view is mounted by its tab, and a failed page offers a retry', asy
   await screen.findByText(/^Saved/);
   expect(WebView).not.toHaveBeenCalled();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Web' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Web' }));
   const [{ onError, onLoadEnd }] = WebView.mock.calls[0];
   act(onError);
   act(onLoadEnd);

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
@@ -47,15 +46,6 @@ function DownloadProgress({
         onPress={() => dispatch(cancelDownload(work.id))}
       />
     </View>
-  );
-}
-
-function FailureMessage({ message }: { message: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-  return (
-    <Typography role="alert" color="error" className="text-center">
-      {message}
-    </Typography>
   );
 }
 
@@ -122,7 +112,11 @@ export function DownloadControl(props: DownloadControlProps) {
         isCompact={isShortcut}
         onPress={startDownload}
       />
-      {failureReason && <FailureMessage message={strings.failures[failureReason]} />}
+      {failureReason && (
+        <Typography role="alert" color="error" className="text-center">
+          {strings.failures[failureReason]}
+        </Typography>
+      )}
       {!isOnline && !isShortcut && (
         <Typography variant="caption" color="foregroundSubtle" className="text-center">
           {strings.offlineHint}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { LineIcon } from '../../../components/LineIcon';
 import { SearchField } from '../../../components/SearchField';
@@ -35,10 +35,7 @@ function FilterChip({ name, search }: { name: FilterName; search: WorkSearch }) 
         label={firstValue ? strings.filterValues[firstValue] + suffix : strings.filterNames[name]}
         isSelected={firstValue !== undefined}
         trailingIcon="chevronDown"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       <FilterSheet name={name} search={search} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>

@@ -34,7 +34,7 @@ export const WorkRow = memo(function Row({ work, isBrief }: WorkRowProps) {
     (work.orthography === 'historical' || work.hasOldKanji) && strings.formatSpelling(work),
   ]);
   const downloadedMark = (
-    <View role="img" aria-label={strings.download.ready}>
+    <View collapsable={false} role="img" aria-label={strings.download.ready}>
       <LineIcon name="checkCircle" size="medium" color="foregroundSubtle" />
     </View>
   );
