@@ -27,8 +27,8 @@ export const scenes: Scene[] = [
     launchOptions: { plan: 'lifetime' },
     async run({ page, language, capture }) {
       await openSampleWork(page, '岬の郵便局', language);
-      await turnPages(page, 8);
-      await openAiTab(page, 'た');
+      await turnPages(page, 2);
+      await openAiTab(page, '地図');
       await explainFacet(page, 'examples', language);
       await capture('ai-examples');
     },

@@ -7,7 +7,7 @@ import { closeSheet, getCurrentSlide, openToolbar } from './reader';
 import { lookUpText } from './words';
 
 /** Five different words on the first page of 雨やどりの門. */
-const FIRST_PAGE_WORDS = ['下人', '夕', '門', '柱', '雨'];
+const FIRST_PAGE_WORDS = ['下人', '夕方', '屋根', '主人', '老婆'];
 
 export function getAnswer(page: Page): Locator {
   return page.getByTestId('ai-answer');

@@ -20,15 +20,18 @@ export function findSentenceRange(passage: Passage, word: Word): TextRange {
   return mergeRanges(findSentence(passage.text, word.start, MAX_SENTENCE_LENGTH), word);
 }
 
-/** Returns the words of the sentence from the end of word on; none if punctuation follows word. */
-export async function findFollowingWords({ dictionary, passage, word }: SentenceRequest) {
+/** Returns the word that starts where word ends, if any. */
+export async function findNextWord({
+  dictionary,
+  passage,
+  word,
+}: SentenceRequest): Promise<Word | undefined> {
   const range = { start: word.start, end: findSentenceRange(passage, word).end };
   const words = await segmentText(dictionary, slicePassage(passage, range));
-  const index = words.findIndex(({ start }) => start === word.end - word.start);
-  return index < 0 ? [] : words.slice(index);
+  return words.find(({ start }) => start === word.end - word.start);
 }
 
-/** Returns the words of the sentence as the model reads them, with word in place of any it overlaps. */
+/** Returns the words of the sentence as the model reads them, word replacing any that it overlaps. */
 export async function findSentenceWords(
   model: ContextModel,
   { dictionary, passage, word }: SentenceRequest,

@@ -31,7 +31,11 @@ export function LookupContent({ request, occurrenceId }: LookupContentProps) {
   const { lookup, hasNoWord, error, reload } = useLookup(request);
   const tabs = useLookupTabs();
   const [tabId, setTabId] = useState(tabs[0].id);
-  const { Panel, isTall } = tabs.find(tab => tab.id === tabId) ?? tabs[0];
+  const {
+    Panel,
+    Footer,
+    heightFraction = HEIGHT_FRACTION,
+  } = tabs.find(tab => tab.id === tabId) ?? tabs[0];
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -52,7 +56,7 @@ export function LookupContent({ request, occurrenceId }: LookupContentProps) {
   }, [closeLookup, hasNoWord, showNotice, strings]);
 
   // The sheet shrinks this height to what the window and the keyboard leave.
-  const height = Math.max(windowHeight * (isTall ? 1 : HEIGHT_FRACTION), MIN_HEIGHT * fontScale);
+  const height = Math.max(windowHeight * heightFraction, MIN_HEIGHT * fontScale);
   return (
     <View className="shrink" style={{ height }}>
       {lookup && (
@@ -79,6 +83,7 @@ export function LookupContent({ request, occurrenceId }: LookupContentProps) {
           <Panel lookup={lookup} selectTab={setTabId} />
         </ScrollView>
       )}
+      {lookup && Footer && <Footer />}
       {error && <ErrorState message={strings.failed} onRetry={reload} />}
       {!lookup && !error && <SkeletonRows rowCount={3} />}
     </View>

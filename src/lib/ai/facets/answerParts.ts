@@ -1,6 +1,6 @@
 import type { AnswerStrings } from '../../../i18n/aiAnswers';
 import type { grammarStrings } from '../../../i18n/grammar';
-import type { Dictionary, Sense, Word } from '../../dictionary/types';
+import type { Dictionary, RelatedWord, Sense, Word } from '../../dictionary/types';
 import type { SenseSelection } from '../model/selectSenses';
 import type { ContextModel, WordUse } from '../model/types';
 import type { Answer, AnswerItem, AnswerSection, ExplanationRequest } from '../types';
@@ -21,7 +21,8 @@ export interface FacetContext extends ExplanationRequest {
 type OptionalItem = AnswerItem | false | null | undefined;
 
 const MAX_GLOSS_COUNT = 4;
-const MAX_RELATED_WORD_COUNT = 3;
+const SUFFICIENT_GLOSSES_LENGTH = 32;
+const MAX_RELATED_WORD_COUNT = 2;
 
 export function createText(
   kind: 'lead' | 'text' | 'note',
@@ -43,28 +44,38 @@ export function createAnswer(sections: AnswerSection[], isInformative = true): A
   return { sections: sections.filter(section => section.items.length > 0), isInformative };
 }
 
+/** Joins glosses until they reach SUFFICIENT_GLOSSES_LENGTH. */
 export function formatGlosses({ glosses }: Sense): string {
-  return glosses.slice(0, MAX_GLOSS_COUNT).join('; ');
+  return glosses
+    .slice(0, MAX_GLOSS_COUNT)
+    .reduce((text, gloss) =>
+      text.length < SUFFICIENT_GLOSSES_LENGTH ? `${text}; ${gloss}` : text,
+    );
+}
+
+/** Leaves out the word itself, which the dictionary may list under another spelling or reading. */
+export function listSynonyms({ entry }: Word, sense: Sense): RelatedWord[] {
+  return sense.synonyms.filter(
+    ({ text, reading }) => !entry?.spellings.includes(text) && reading !== entry?.reading,
+  );
 }
 
 /** The dictionary defines in English, so Japanese has only synonyms and broader terms, or ''. */
-export function formatParaphrase({ language, strings }: FacetContext, sense: Sense): string {
+export function formatParaphrase({ word, language, strings }: FacetContext, sense: Sense): string {
   if (language !== 'ja') {
     return '';
   }
-  const synonyms = sense.synonyms.slice(0, MAX_RELATED_WORD_COUNT).map(({ text }) => text);
+  const synonyms = listSynonyms(word, sense)
+    .slice(0, MAX_RELATED_WORD_COUNT)
+    .map(({ text }) => text);
   const [broaderTerm] = sense.broaderTerms;
-  return synonyms.join('、') || (broaderTerm ? strings.meaning.kindOf(broaderTerm.text) : '');
+  if (synonyms.length > 0) {
+    return strings.meaning.closeTo(synonyms);
+  }
+  return broaderTerm ? strings.meaning.kindOf(broaderTerm.text) : '';
 }
 
 export function formatSense(context: FacetContext, sense: Sense): string {
   const paraphrase = formatParaphrase(context, sense);
   return paraphrase ? `${paraphrase}（${formatGlosses(sense)}）` : formatGlosses(sense);
-}
-
-export function createWordTerm(context: FacetContext, { headword, reading, entry }: Word) {
-  return createTerm(headword, {
-    reading,
-    detail: entry ? formatSense(context, entry.senses[0]) : '',
-  });
 }

@@ -1,4 +1,5 @@
-import type { DictionaryEntry, Word } from '../../dictionary/types';
+import { isNameSense } from '../../dictionary/tags';
+import type { Word } from '../../dictionary/types';
 import { modernizeKanji } from '../../japanese/oldKanji';
 import { containsKanji } from '../../japanese/scripts';
 import type { Answer, AnswerSection } from '../types';
@@ -11,11 +12,19 @@ import {
 } from './answerParts';
 import { describeBreakdown } from './breakdown';
 
-function describeOrigin({ word, strings, labels }: FacetContext): AnswerSection {
+function getUnknownOriginText({ sense, strings: { etymology } }: FacetContext): string {
+  if (sense && isNameSense(sense)) {
+    return etymology.name;
+  }
+  return sense?.partsOfSpeech.includes('expression') ? etymology.phrase : etymology.unknownOrigin;
+}
+
+function describeOrigin(context: FacetContext): AnswerSection {
+  const { word, strings, labels } = context;
   const { origin, loanSource } = word.entry ?? {};
   const { etymology } = strings;
   if (!origin) {
-    return createSection(etymology.title, [createText('text', etymology.unknownOrigin)]);
+    return createSection(etymology.title, [createText('text', getUnknownOriginText(context))]);
   }
   const language = labels.loanLanguages[loanSource?.language ?? ''];
   const isLoanword = origin === 'loanword';
@@ -36,7 +45,7 @@ function findKanjiSpelling({ surface, entry }: Word): string | undefined {
 
 function describeSpellings({ word, strings }: FacetContext): AnswerSection {
   const { etymology } = strings;
-  const { historicalReading }: Partial<DictionaryEntry> = word.entry ?? {};
+  const historicalReading = word.entry?.historicalReading;
   const kanjiSpelling = findKanjiSpelling(word);
   const modernSurface = modernizeKanji(word.surface);
   return createSection(etymology.spellings, [
@@ -52,8 +61,8 @@ function describeSpellings({ word, strings }: FacetContext): AnswerSection {
 export async function explainEtymology(context: FacetContext): Promise<Answer> {
   const { word } = context;
   const origin = word.entry?.origin;
-  // The kanji of a loanword were chosen afterwards, so they say nothing of its parts.
   const headword = findKanjiSpelling(word) ?? word.headword;
+  // The kanji of a loanword were chosen afterwards, so they say nothing of its parts.
   const breakdown =
     origin === 'loanword' ? [] : await describeBreakdown(context, { ...word, headword });
   const spellings = describeSpellings(context);

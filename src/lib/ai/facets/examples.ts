@@ -7,38 +7,48 @@ import { createAnswer, createSection, createText, type FacetContext } from './an
 import { describeCollocations } from './usage';
 
 const MAX_EXAMPLE_COUNT = 6;
+/** The sense ranks the examples; a similar context decides between those close in sense. */
+const SIMILARITY_WEIGHT = 0.5;
+const MAX_OTHER_SENSE_PROBABILITY = 0.2;
 
-/** Returns, for each use, whether the model gives it the sense of the passage. */
+/** Returns, for each use, the probability that it has the sense of the passage. */
 async function compareSenses({ model, word: { entry }, sense }: FacetContext, uses: FoundUse[]) {
   if (!entry || entry.senses.length === 1) {
-    return uses.map(() => true);
+    return uses.map(() => 1);
   }
   const selections = await selectSenses(
     model,
     uses.map(({ use }) => ({ use, entry })),
   );
-  return selections.map(({ rankedSenses }) => rankedSenses[0].sense === sense);
+  return selections.map(
+    ({ rankedSenses }) => rankedSenses.find(ranked => ranked.sense === sense)?.probability ?? 0,
+  );
 }
 
 async function describeUses(context: FacetContext, uses: FoundUse[]): Promise<Answer> {
-  const { model, use, strings } = context;
+  const { model, use, selection, strings } = context;
   const similarities = await scoreUseSimilarities(
     model,
     use,
     uses.map(found => found.use),
   );
-  const rankedUses = sortByScore(uses, similarities);
-  const hasSameSense = await compareSenses(context, rankedUses);
-  const items = rankedUses.map(({ example }): AnswerItem => ({ kind: 'example', ...example }));
-  const sameSenseItems = items
-    .filter((_, index) => hasSameSense[index])
-    .slice(0, MAX_EXAMPLE_COUNT);
-  const otherItems = items.filter((_, index) => !hasSameSense[index]);
+  const probabilities = await compareSenses(context, uses);
+  const examples = uses.map(({ example }, index) => ({
+    item: { kind: 'example' as const, ...example },
+    hasOtherSense: selection?.isConfident && probabilities[index] < MAX_OTHER_SENSE_PROBABILITY,
+  }));
+  const scores = probabilities.map(
+    (probability, index) => probability + SIMILARITY_WEIGHT * similarities[index],
+  );
+  const bestExamples = sortByScore(examples, scores).slice(0, MAX_EXAMPLE_COUNT);
   return createAnswer([
-    createSection(strings.examples.title, sameSenseItems),
+    createSection(
+      strings.examples.title,
+      bestExamples.map(({ item, hasOtherSense }) => !hasOtherSense && item),
+    ),
     createSection(
       strings.examples.otherSenses,
-      otherItems.slice(0, MAX_EXAMPLE_COUNT - sameSenseItems.length),
+      bestExamples.map(({ item, hasOtherSense }) => hasOtherSense && item),
     ),
   ]);
 }
@@ -51,7 +61,7 @@ async function describeArchiveUsage(context: FacetContext): Promise<Answer> {
   const workItems = usage.works.map(({ workId, occurrenceCount }): AnswerItem => ({
     kind: 'work',
     workId,
-    detail: strings.usage.occurrenceCount(occurrenceCount),
+    detail: strings.examples.occurrenceCount(occurrenceCount),
   }));
   return createAnswer(
     [

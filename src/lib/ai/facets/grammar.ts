@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from '../../dictionary/tags';
 import type { Inflection } from '../../dictionary/types';
 import type { AnswerItem } from '../types';
-import { createTerm, type FacetContext } from './answerParts';
+import { createTerm, createText, type FacetContext } from './answerParts';
 
 const TRANSITIVITIES: PartOfSpeech[] = ['transitive', 'intransitive'];
 /** Each of these follows て, with which it makes one construction. */
@@ -31,6 +31,12 @@ export function describeInflections({ word, strings, labels }: FacetContext): An
   );
 }
 
+/** The dictionary describes particles only in English, so the main ones have a note of their own. */
+export function describeParticle({ word, sense, strings }: FacetContext): AnswerItem | null {
+  const roles: Partial<Record<string, string>> = strings.usage.particleRoles;
+  return createText('text', sense?.partsOfSpeech.includes('particle') && roles[word.headword]);
+}
+
 /** Of the sense's parts of speech, returns the one that the following text calls for. */
 export function selectPartOfSpeech({
   passage,
@@ -42,7 +48,7 @@ export function selectPartOfSpeech({
   const patterns: [PartOfSpeech, RegExp][] = [
     ['suruVerb', SURU_PATTERN],
     ['taruAdjective', /^(?:と|た[るり])/],
-    ['naAdjective', /^[なに]/],
+    ['naAdjective', /^[なにでだ]/],
     ['noun', /^[がをのへはもにで]/],
     ['adverb', /^/],
   ];
@@ -57,7 +63,7 @@ export function formatPartOfSpeech(context: FacetContext): string {
   const { sense, labels, strings } = context;
   const transitivities = sense?.partsOfSpeech.filter(name => TRANSITIVITIES.includes(name)) ?? [];
   const partOfSpeech = selectPartOfSpeech(context);
-  const isVerb = partOfSpeech?.endsWith('Verb');
-  const names = partOfSpeech ? [partOfSpeech, ...(isVerb ? transitivities : [])] : [];
+  const hasTransitivity = partOfSpeech?.endsWith('Verb') && transitivities.length === 1;
+  const names = partOfSpeech ? [partOfSpeech, ...(hasTransitivity ? transitivities : [])] : [];
   return strings.joinLabels(names.map(name => labels.partsOfSpeech[name]));
 }

@@ -1,4 +1,4 @@
-import type { Answer, AnswerSection } from '../types';
+import type { Answer } from '../types';
 import {
   createAnswer,
   createSection,
@@ -8,8 +8,8 @@ import {
   formatSense,
   type FacetContext,
 } from './answerParts';
-import { describeBreakdown } from './breakdown';
-import { describeInflections, formatPartOfSpeech } from './grammar';
+import { explainUnlistedWord } from './breakdown';
+import { describeInflections, describeParticle, formatPartOfSpeech } from './grammar';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 /** A confident answer still mentions a sense that is at least this probable. */
@@ -28,12 +28,6 @@ export function listAlternativeSenses({ selection }: FacetContext) {
 
 export function getSenseTitle({ selection, strings }: FacetContext): string {
   return selection?.isConfident === false ? strings.meaning.unsureTitle : strings.meaning.title;
-}
-
-export function createUnlistedSection({ word, strings }: FacetContext): AnswerSection {
-  return createSection(strings.meaning.title, [
-    createText('text', strings.meaning.unlisted(word.surface)),
-  ]);
 }
 
 function formatFacts(context: FacetContext): string {
@@ -58,14 +52,14 @@ function formatFacts(context: FacetContext): string {
 export async function explainMeaning(context: FacetContext): Promise<Answer> {
   const { selection, sense, strings } = context;
   if (!sense) {
-    const breakdown = await describeBreakdown(context);
-    return createAnswer([createUnlistedSection(context), ...breakdown], false);
+    return explainUnlistedWord(context);
   }
   const paraphrase = formatParaphrase(context, sense);
   return createAnswer([
     createSection(getSenseTitle(context), [
       createText('lead', paraphrase || formatGlosses(sense)),
       createText('text', paraphrase && formatGlosses(sense)),
+      describeParticle(context),
       createText('text', formatFacts(context)),
       createText('note', !selection?.isConfident && strings.meaning.unsure),
     ]),

@@ -8,14 +8,17 @@ import {
   createTerm,
   createText,
   formatGlosses,
+  listSynonyms,
   type FacetContext,
 } from './answerParts';
-import { createUnlistedSection } from './meaning';
+import { explainUnlistedWord } from './breakdown';
 
 /** A log probability ratio; see scoreWordFits. */
 const MIN_FIT = -2;
 /** The rank of a word that the model does not know: after those that it finds likelier here. */
 const UNKNOWN_FIT = -1;
+/** The dictionary lists the synonyms closest in meaning first, which the fit alone would ignore. */
+const RANK_PENALTY = 0.5;
 const MAX_WORD_COUNT = 6;
 
 function createTerms(words: RelatedWord[]) {
@@ -25,17 +28,23 @@ function createTerms(words: RelatedWord[]) {
 /** Divides words by whether they fit the passage, each list best first. */
 async function rankWords({ model, use }: FacetContext, words: RelatedWord[]) {
   const fits = (await scoreWordFits(model, use, words)).map(fit => fit ?? UNKNOWN_FIT);
-  const rankedWords = sortByScore(words, fits);
-  const fittingCount = fits.filter(fit => fit >= MIN_FIT).length;
-  return { fitting: rankedWords.slice(0, fittingCount), others: rankedWords.slice(fittingCount) };
+  const rankedWords = sortByScore(
+    words.map((word, index) => ({ ...word, isFitting: fits[index] >= MIN_FIT })),
+    fits.map((fit, index) => fit - index * RANK_PENALTY),
+  );
+  return {
+    fitting: rankedWords.filter(word => word.isFitting),
+    others: rankedWords.filter(word => !word.isFitting),
+  };
 }
 
 export async function explainSynonyms(context: FacetContext): Promise<Answer> {
   const { sense, strings } = context;
   if (!sense) {
-    return createAnswer([createUnlistedSection(context)], false);
+    return explainUnlistedWord(context);
   }
-  const { fitting, others } = await rankWords(context, sense.synonyms);
+  const synonyms = listSynonyms(context.word, sense);
+  const { fitting, others } = await rankWords(context, synonyms);
   const absenceText = others.length > 0 ? strings.synonyms.noneFit : strings.synonyms.none;
   return createAnswer(
     [
@@ -50,6 +59,6 @@ export async function explainSynonyms(context: FacetContext): Promise<Answer> {
       ),
       createSection(strings.synonyms.broaderTerms, createTerms(sense.broaderTerms)),
     ],
-    sense.synonyms.length + sense.broaderTerms.length > 0,
+    synonyms.length + sense.broaderTerms.length > 0,
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { LineIcon } from '../../../components/LineIcon';
 import { Typography } from '../../../components/Typography';
 import { useAppSelector, useAppStore } from '../../../hooks/storeHooks';
 import { useStrings } from '../../../hooks/useStrings';
@@ -34,20 +33,6 @@ function Introduction({ onExplain }: { onExplain(): void }) {
   );
 }
 
-function Allowance({ remainingCount }: { remainingCount: number | null }) {
-  const { onDevice, remainingExplanations } = useStrings(aiStrings);
-  return (
-    <View className="mt-auto flex-row items-center gap-1.5 px-gutter pb-1 pt-3">
-      <LineIcon name="phone" size="small" color="foregroundSubtle" />
-      <Typography aria-live="polite" variant="caption" color="foregroundSubtle" className="flex-1">
-        {remainingCount === null
-          ? onDevice
-          : `${onDevice} · ${remainingExplanations(remainingCount)}`}
-      </Typography>
-    </View>
-  );
-}
-
 function WordExplanation({ lookup }: { lookup: Lookup }) {
   const { passage, word } = lookup;
   const strings = useStrings(aiStrings);
@@ -59,7 +44,7 @@ function WordExplanation({ lookup }: { lookup: Lookup }) {
     FACETS.find(facet => selectIsExplanationFree(store.getState(), getExplanationKey(word, facet))),
   );
   return (
-    <View className="grow pt-1">
+    <View className="grow pb-2 pt-1">
       <ChipRow>
         {FACETS.map(facet => (
           <Chip
@@ -70,7 +55,7 @@ function WordExplanation({ lookup }: { lookup: Lookup }) {
           />
         ))}
       </ChipRow>
-      <View className="px-gutter">
+      <View className="px-gutter pb-2 pt-1">
         <LookupSentence text={passage.text} range={word} />
       </View>
       {selectedFacet && (
@@ -85,7 +70,6 @@ function WordExplanation({ lookup }: { lookup: Lookup }) {
       {!selectedFacet && remainingCount !== 0 && (
         <Introduction onExplain={() => setSelectedFacet('meaning')} />
       )}
-      <Allowance remainingCount={remainingCount} />
     </View>
   );
 }
