@@ -73,13 +73,14 @@ test('a match that is too long or too short can be changed, and replaces the sav
   await openSampleWork(page, MODERN_WORK);
   await lookUpText(page, '夕方');
   await pressButton(page, 'Adjust');
+  const matchedText = page.getByTestId('matched-text');
   await pressButton(page, 'Shorten the start');
-  await expect(getHeadword(page)).toHaveText('方');
+  await expect(matchedText).toHaveText('方');
   await pressButton(page, 'Extend the start');
-  await expect(getHeadword(page)).toHaveText('夕方');
+  await expect(matchedText).toHaveText('夕方');
   await expect(page.getByRole('button', { name: 'Extend the end' })).toBeDisabled();
   await pressButton(page, 'Shorten the end');
-  await expect(getHeadword(page)).toHaveText('夕');
+  await expect(matchedText).toHaveText('夕');
 
   await openWordsFromSheet(page);
   await expect(getWordRows(page)).toHaveText([/^夕[^方].*Once, in 1 book/]);

@@ -28,6 +28,7 @@ export function MatchAdjuster({ lookup: { passage, word, selectRange } }: { look
       {renderButton('start', 'extend')}
       {renderButton('start', 'shorten')}
       <Typography
+        testID="matched-text"
         aria-live="polite"
         variant="title"
         font="mincho"
