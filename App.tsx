@@ -20,11 +20,12 @@ function ThemedApp() {
     <ThemeScope theme={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <SnackbarHost>
-        <ErrorBoundary>
-          <LaunchGate>
+        <LaunchGate>
+          {/* Inside the gate, so that the splash screen is hidden even if the first screen throws. */}
+          <ErrorBoundary>
             <AppNavigator />
-          </LaunchGate>
-        </ErrorBoundary>
+          </ErrorBoundary>
+        </LaunchGate>
       </SnackbarHost>
     </ThemeScope>
   );

@@ -49,3 +49,15 @@ test('a rendering error shows a recovery screen that leads back to the app', asy
   fireEvent.press(screen.getByRole('button', { name: retry }));
   expect(await screen.findByRole('button', { name: tabs.Discover })).toBeVisible();
 });
+
+test('the splash screen does not cover the recovery screen of a failed first render', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { services } = await createTestServices();
+  const hideSplash = jest.spyOn(services.splashScreen, 'hideSplash');
+  jest.spyOn(services.catalogueSource, 'getCatalogue').mockImplementation(() => {
+    throw new Error('Injected rendering error');
+  });
+  render(<App services={services} />);
+  await screen.findByText(recovery.rendering);
+  expect(hideSplash).toHaveBeenCalled();
+});
