@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { SearchField } from '../../../components/SearchField';
 import { useStrings } from '../../../hooks/useStrings';
@@ -44,18 +44,13 @@ export function SearchSheet() {
   const { isOpen, onClose } = useSheet('search');
   const [lastQuery, setLastQuery] = useState('');
 
-  function closeSearch() {
-    Keyboard.dismiss();
-    onClose();
-  }
-
   return (
-    <BottomSheet isOpen={isOpen} onClose={closeSearch} heightFraction={HEIGHT_FRACTION}>
+    <BottomSheet isOpen={isOpen} onClose={onClose} heightFraction={HEIGHT_FRACTION}>
       <SearchPanel
         initialQuery={lastQuery}
         onQueryChange={setLastQuery}
         onSelect={(match, searchMatches) => {
-          closeSearch();
+          onClose();
           view.setState({ searchMatches });
           visitPassage(match);
         }}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import type { Highlight } from '../../../lib/reading/types';
@@ -20,7 +19,6 @@ export function HighlightSheet() {
   }
 
   function closeWithoutSaving() {
-    Keyboard.dismiss();
     setUnsavedHighlight(null);
     onClose();
   }
