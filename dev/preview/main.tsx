@@ -28,6 +28,8 @@ async function startPreview(): Promise<void> {
 
   applySystemSettings(scenario.settings);
   suppressGhostClicks();
+  // bench/screens measures from this mark.
+  performance.mark('launch');
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 
   const panelElement = window.parent.document.getElementById('panel');
