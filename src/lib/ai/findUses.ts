@@ -38,8 +38,8 @@ interface Hit {
 // These limits make the cost independent of the size of the library.
 const MAX_WORK_COUNT = 24;
 const MAX_CHUNK_COUNT = 64;
-const MAX_LOOKUP_COUNT = 24;
-const MAX_USE_COUNT = 10;
+const MAX_LOOKUP_COUNT = 18;
+const MAX_USE_COUNT = 9;
 /** Spreads the examples over the works. */
 const MAX_CHUNK_HIT_COUNT = 4;
 

@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from '../../../components/EmptyState';
+import { scheduleAnnouncement } from '../../../components/screenReader';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Typography } from '../../../components/Typography';
 import { useAppDispatch } from '../../../hooks/storeHooks';
@@ -49,6 +50,9 @@ export function FacetAnswer({
     }
   }, [hasLimitEnded, reload]);
 
+  const firstTitle = answer?.sections[0].title;
+  useEffect(() => (firstTitle ? scheduleAnnouncement(firstTitle) : undefined), [firstTitle]);
+
   if (isLoading) {
     return <SkeletonRows rowCount={1} />;
   }
@@ -59,7 +63,7 @@ export function FacetAnswer({
     return <LimitNotice />;
   }
   return (
-    <View testID="ai-answer" aria-live="polite" className="gap-3.5 px-gutter pt-1">
+    <View testID="ai-answer" className="gap-3.5 px-gutter pt-1">
       {answer.sections.map(({ title, items }) => (
         <View key={title} className="gap-1">
           <Typography role="heading" variant="caption" font="semibold" color="foregroundSubtle">
