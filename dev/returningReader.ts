@@ -1,11 +1,11 @@
 // The data of a reader who has used the app for weeks, built from the sample works.
 import { writeHighlight } from '../src/db/highlightRepository';
 import { saveSessions } from '../src/db/sessionRepository';
-import { createId } from '../src/lib/createId';
 import { createAnchor } from '../src/lib/document/anchor';
 import { readParagraphs } from '../src/lib/document/readWork';
 import type { StoredWork } from '../src/lib/document/types';
 import { splitSentences } from '../src/lib/japanese/sentences';
+import { createId } from '../src/lib/random/createId';
 import { HIGHLIGHT_COLORS, type Session, type Shelf } from '../src/lib/reading/types';
 import { DAY_MS, getLocalDate, MINUTE_MS } from '../src/lib/time/localDate';
 import { createPassage } from '../src/lib/words/passages';

@@ -1,9 +1,9 @@
 // Seeded simulations of read-along, shared by its tests and its benchmark.
-import { createRandom, type Random } from '../src/lib/createRandom';
 import type { Dictionary } from '../src/lib/dictionary/types';
 import { getBodyParagraphs, getBodyText } from '../src/lib/document/documentText';
 import { createMemoryWork } from '../src/lib/document/memoryWork';
 import type { TextRange, WorkDocument } from '../src/lib/document/types';
+import { createRandom, type Random } from '../src/lib/random/createRandom';
 import { loadPageAligner } from '../src/lib/speech/PageAligner';
 import { splitPassage } from '../src/lib/speech/splitPassage';
 

@@ -1,8 +1,8 @@
 import { createCandidateRanker } from '../../src/lib/ai/model/rankCandidates';
+import { memoizeAsync } from '../../src/lib/async/memoizeAsync';
 import { lookupWord } from '../../src/lib/dictionary/lookupWord';
 import type { Ruby } from '../../src/lib/dictionary/types';
 import { KANJI_CHARACTERS } from '../../src/lib/japanese/scripts';
-import { memoizeAsync } from '../../src/lib/memoizeAsync';
 import { openBundledDictionary } from '../dictionary/openDictionary';
 import { loadBundledModel } from '../shared/nodeInferenceRuntime';
 

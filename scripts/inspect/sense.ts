@@ -1,6 +1,6 @@
 import { selectSenses } from '../../src/lib/ai/model/selectSenses';
+import { memoizeAsync } from '../../src/lib/async/memoizeAsync';
 import { findEntries } from '../../src/lib/dictionary/findEntries';
-import { memoizeAsync } from '../../src/lib/memoizeAsync';
 import { openBundledDictionary } from '../dictionary/openDictionary';
 import { loadBundledModel } from '../shared/nodeInferenceRuntime';
 

@@ -1,5 +1,5 @@
+import { memoizeAsync } from '../../src/lib/async/memoizeAsync';
 import { createMemoryWork } from '../../src/lib/document/memoryWork';
-import { memoizeAsync } from '../../src/lib/memoizeAsync';
 import { SpeechScript } from '../../src/lib/speech/SpeechScript';
 import { openBundledDictionary } from '../dictionary/openDictionary';
 import { readSource, type Source } from '../shared/readSource';

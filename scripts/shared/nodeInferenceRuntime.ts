@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createOnnxWebRuntime } from '../../dev/fakes/onnxWebRuntime';
-import { memoizeAsync } from '../../src/lib/memoizeAsync';
+import { memoizeAsync } from '../../src/lib/async/memoizeAsync';
 import type { InferenceRuntime } from '../../src/services/InferenceRuntime';
 
 export const BUNDLED_MODEL_PATH = path.join(__dirname, '../../assets/model/context-model.onnx');

@@ -1,5 +1,5 @@
+import { memoizeAsync } from '../lib/async/memoizeAsync';
 import type { Dictionary } from '../lib/dictionary/types';
-import { memoizeAsync } from '../lib/memoizeAsync';
 import type { Database } from '../services/Database';
 import {
   decodeEntry,

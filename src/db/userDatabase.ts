@@ -1,5 +1,5 @@
-import { createTaskQueue, type EnqueueTask } from '../lib/createTaskQueue';
-import { memoizeAsync } from '../lib/memoizeAsync';
+import { createTaskQueue, type EnqueueTask } from '../lib/async/createTaskQueue';
+import { memoizeAsync } from '../lib/async/memoizeAsync';
 import type { Database, DatabaseProvider } from '../services/Database';
 import { migrateDatabase } from './migrations';
 

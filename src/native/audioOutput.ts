@@ -1,7 +1,7 @@
 // The one audio session and context that speech, ambient sound and recognition share.
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import { LOOP_SAMPLE_RATE } from '../lib/ambient/types';
-import { createTaskQueue } from '../lib/createTaskQueue';
+import { createTaskQueue } from '../lib/async/createTaskQueue';
 
 /** 'suspended' keeps the audio focus, without which the end of a call is not reported. */
 type OutputState = 'running' | 'suspended' | 'released';

@@ -4,7 +4,7 @@ import {
   type PlaybackNotificationEventName,
   PlaybackNotificationManager,
 } from 'react-native-audio-api';
-import { createTaskQueue } from '../lib/createTaskQueue';
+import { createTaskQueue } from '../lib/async/createTaskQueue';
 import type { MediaEvent, MediaSession, NowPlaying } from '../services/MediaSession';
 import { requestOutputState } from './audioOutput';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import Tts, { type Voice as PlatformVoice } from 'react-native-tts';
-import { createTaskQueue } from '../lib/createTaskQueue';
+import { createTaskQueue } from '../lib/async/createTaskQueue';
 import type { Voice } from '../lib/speech/types';
 import type {
   SpeechOutcome,

@@ -1,7 +1,6 @@
 import { getDailyUsage, replaceDailyUsage, type AssistedPage } from '../lib/ai/aiUsage';
 import type { GlossLanguage } from '../lib/dictionary/rubyGlosses';
-import { shiftRange } from '../lib/dictionary/analysisText';
-import { hasOverlap } from '../lib/reader/ranges';
+import { hasOverlap, shiftRange } from '../lib/document/ranges';
 import { getLocalDate } from '../lib/time/localDate';
 import type { OverlayText, Page } from '../lib/typesetting/types';
 import { createPagePassage } from '../lib/words/passages';

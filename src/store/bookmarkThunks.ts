@@ -1,7 +1,7 @@
 import { listBookmarks, removeBookmarks, writeBookmark } from '../db/bookmarkRepository';
-import { createId } from '../lib/createId';
 import { createAnchor } from '../lib/document/anchor';
 import type { StoredWork, TextRange } from '../lib/document/types';
+import { createId } from '../lib/random/createId';
 import { findBookmarksIn, type Bookmark } from '../lib/reader/bookmarks';
 import type { AppThunk } from './createStore';
 import { attemptSave } from './saveFailureSlice';

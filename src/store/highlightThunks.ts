@@ -1,7 +1,7 @@
 import { listWorkHighlights, removeHighlight, writeHighlight } from '../db/highlightRepository';
+import { isSameRange } from '../lib/document/ranges';
 import type { StoredWork, TextRange } from '../lib/document/types';
 import { createHighlight } from '../lib/reader/highlights';
-import { isSameRange } from '../lib/reader/ranges';
 import { HIGHLIGHT_COLORS, type Highlight, type HighlightColor } from '../lib/reading/types';
 import type { AppThunk } from './createStore';
 import { attemptSave } from './saveFailureSlice';

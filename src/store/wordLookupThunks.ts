@@ -5,11 +5,11 @@ import {
   removeOccurrence,
   writeWord,
 } from '../db/wordRepository';
-import { createId } from '../lib/createId';
 import { lookupRange, lookupWord } from '../lib/dictionary/lookupWord';
 import type { Passage, Word, WordCandidate } from '../lib/dictionary/types';
 import type { TextRange } from '../lib/document/types';
 import { getWordLimit } from '../lib/plan/planRules';
+import { createId } from '../lib/random/createId';
 import { createOccurrence, type WordLocation } from '../lib/words/occurrences';
 import type { Occurrence, SaveOutcome, WordSummary } from '../lib/words/types';
 import { isReadOnlyWord } from '../lib/words/wordQuota';

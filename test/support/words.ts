@@ -1,8 +1,8 @@
 import { createSampleWordStatements } from '../../dev/fixtures/sampleWords';
 import { parseMarkup } from '../../src/lib/aozora/parseWork';
-import { createId } from '../../src/lib/createId';
 import type { Word } from '../../src/lib/dictionary/types';
 import { createMemoryWork } from '../../src/lib/document/memoryWork';
+import { createId } from '../../src/lib/random/createId';
 import { recordLookup } from '../../src/store/wordLookupThunks';
 import { createTestApp, type TestApp, type TestAppOptions } from './createTestApp';
 

@@ -1,7 +1,7 @@
 import { answerStrings } from '../../i18n/aiAnswers';
 import { grammarStrings } from '../../i18n/grammar';
+import { memoizeAsync } from '../async/memoizeAsync';
 import type { Dictionary, ReorderCandidates } from '../dictionary/types';
-import { memoizeAsync } from '../memoizeAsync';
 import type { FacetContext } from './facets/answerParts';
 import { explainEnglish } from './facets/english';
 import { explainEtymology } from './facets/etymology';

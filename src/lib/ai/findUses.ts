@@ -1,4 +1,5 @@
 import { createSliceTimer } from '../async/createSliceTimer';
+import { findFloorIndex } from '../collections/findFloorIndex';
 import { lookupWord } from '../dictionary/lookupWord';
 import type { Dictionary, Word } from '../dictionary/types';
 import { createAnchor } from '../document/anchor';
@@ -6,7 +7,6 @@ import { CorruptWorkError } from '../document/CorruptWorkError';
 import { joinParagraphs } from '../document/documentText';
 import { findChunkIndex } from '../document/readWork';
 import type { Paragraph, StoredWork } from '../document/types';
-import { findFloorIndex } from '../findFloorIndex';
 import { modernizeKanji } from '../japanese/oldKanji';
 import { isKanji } from '../japanese/scripts';
 import { findSentence } from '../japanese/sentences';

@@ -1,9 +1,9 @@
-import { shiftRange, slicePassage } from '../dictionary/analysisText';
+import { slicePassage } from '../dictionary/analysisText';
 import { segmentIntoCandidates, segmentText } from '../dictionary/segmentText';
 import type { Dictionary, Passage, Word } from '../dictionary/types';
+import { hasOverlap, mergeRanges, shiftRange } from '../document/ranges';
 import type { TextRange } from '../document/types';
 import { findSentence } from '../japanese/sentences';
-import { hasOverlap, mergeRanges } from '../reader/ranges';
 import { selectWords } from './model/selectWords';
 import type { ContextModel } from './model/types';
 

@@ -1,5 +1,5 @@
 // Every operation treats the loop as circular, so the result has no seam to hide.
-import type { Random } from '../createRandom';
+import type { Random } from '../random/createRandom';
 import { type AudioLoop, LOOP_SAMPLE_RATE } from './types';
 
 /** The filter's parameters are constant within a block. */

@@ -1,5 +1,5 @@
 import type { Task } from '../async/task';
-import { createRandom, type Random } from '../createRandom';
+import { createRandom, type Random } from '../random/createRandom';
 import {
   addBubble,
   addBurst,

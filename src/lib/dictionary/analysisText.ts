@@ -1,3 +1,4 @@
+import { shiftRange } from '../document/ranges';
 import type { TextRange } from '../document/types';
 import { foldKana } from '../japanese/historicalKana';
 import { modernizeKanji } from '../japanese/oldKanji';
@@ -79,10 +80,6 @@ export function createAnalysisText(passage: Passage, style: ProseStyle): Analysi
     scriptCodes: getScriptCodes(passage.text),
     rubies: passage.rubies ?? [],
   };
-}
-
-export function shiftRange<Range extends TextRange>(range: Range, distance: number): Range {
-  return { ...range, start: range.start + distance, end: range.end + distance };
 }
 
 /** Returns the text of range with the rubies that lie wholly inside it. */

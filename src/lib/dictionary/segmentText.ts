@@ -1,5 +1,6 @@
+import { shiftRange } from '../document/ranges';
 import type { TextRange } from '../document/types';
-import { createAnalysisText, detectProseStyle, shiftRange, slicePassage } from './analysisText';
+import { createAnalysisText, detectProseStyle, slicePassage } from './analysisText';
 import { addScores, selectMatches } from './candidates';
 import { createWords } from './createWords';
 import { buildLattice, findBestPath } from './lattice';

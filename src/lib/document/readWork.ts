@@ -1,4 +1,4 @@
-import { findFloorIndex } from '../findFloorIndex';
+import { findFloorIndex } from '../collections/findFloorIndex';
 import { getParagraphEnd, joinParagraphs } from './documentText';
 import type { Paragraph, StoredWork, TextRange, WorkIndex } from './types';
 

@@ -1,4 +1,4 @@
-import { createTaskQueue, type EnqueueTask } from '../createTaskQueue';
+import { createTaskQueue, type EnqueueTask } from '../async/createTaskQueue';
 
 /** Runs the downloads and deletions of each work in order, so that they never share its files. */
 export interface DownloadJobs {

@@ -1,5 +1,5 @@
-import { createTaskQueue } from '../createTaskQueue';
-import { containsOffset } from './ranges';
+import { createTaskQueue } from '../async/createTaskQueue';
+import { containsOffset } from '../document/ranges';
 import { SlideSource, type PageSource, type Slide, type TurnDirection } from './slides';
 import { StateStore } from './StateStore';
 

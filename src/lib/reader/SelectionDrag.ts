@@ -1,8 +1,8 @@
+import { mergeRanges } from '../document/ranges';
 import type { TextRange } from '../document/types';
 import { findNearestCharacter } from '../typesetting/hitTesting';
 import type { Point } from '../typesetting/types';
 import type { PageNavigator } from './PageNavigator';
-import { mergeRanges } from './ranges';
 import { getMarginDirection } from './selection';
 import { getSlidePage, type TurnDirection } from './slides';
 

@@ -1,10 +1,10 @@
 import { getAnnotations, getParagraphEnd } from '../document/documentText';
+import { hasOverlap, mergeRanges } from '../document/ranges';
 import type { Paragraph, TextRange } from '../document/types';
 import { expandRepeatMarks } from '../japanese/repeatMarks';
 import { splitSentences } from '../japanese/sentences';
 import type { Page } from '../typesetting/types';
 import { removeFigures } from './excerpts';
-import { hasOverlap, mergeRanges } from './ranges';
 
 const MAX_ELEMENT_LENGTH = 120;
 /** Shorter than the smallest page, so that a clause is not carried past the page that prints it. */

@@ -1,5 +1,5 @@
+import { containsOffset } from '../document/ranges';
 import type { TextRange } from '../document/types';
-import { containsOffset } from './ranges';
 
 export interface Bookmark {
   id: string;

@@ -1,10 +1,10 @@
-import { createId } from '../createId';
 import { createAnchor } from '../document/anchor';
+import { containsOffset } from '../document/ranges';
 import { readText } from '../document/readWork';
 import type { StoredWork, TextRange } from '../document/types';
 import type { Highlight, HighlightColor } from '../reading/types';
 import { removeFigures } from './excerpts';
-import { containsOffset } from './ranges';
+import { createId } from '../random/createId';
 
 export const MAX_NOTE_LENGTH = 2_000;
 

@@ -1,11 +1,11 @@
+import { findFloorIndex } from '../collections/findFloorIndex';
 import { getReadings, joinParagraphs } from '../document/documentText';
+import { hasOverlap } from '../document/ranges';
 import type { AnnotationOf, Paragraph, StoredWork, TextRange } from '../document/types';
-import { findFloorIndex } from '../findFloorIndex';
 import { foldKana } from '../japanese/historicalKana';
 import { modernizeKanji } from '../japanese/oldKanji';
 import { createTermPattern } from '../japanese/searchText';
 import { formatExcerpt } from './excerpts';
-import { hasOverlap } from './ranges';
 import { scanChunks } from './scanChunks';
 
 export const MAX_MATCH_COUNT = 500;

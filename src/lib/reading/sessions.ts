@@ -1,4 +1,4 @@
-import { createId } from '../createId';
+import { createId } from '../random/createId';
 import { getLocalDate, getStartOfDay, MINUTE_MS } from '../time/localDate';
 import type { Session, SessionSource } from './types';
 

@@ -1,8 +1,8 @@
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../async/createTaskQueue';
+import { memoizeAsync } from '../async/memoizeAsync';
 import type { Dictionary } from '../dictionary/types';
 import { findChunkIndex, readText } from '../document/readWork';
 import type { StoredWork } from '../document/types';
-import { memoizeAsync } from '../memoizeAsync';
 import { modernizeRubies } from './modernizeRubies';
 import { detectOrthography } from './orthography';
 import { ReadingIndex } from './ReadingIndex';

@@ -1,6 +1,6 @@
+import { findFloorIndex } from '../collections/findFloorIndex';
 import { findChunkIndex } from '../document/readWork';
 import type { Paragraph, StoredWork } from '../document/types';
-import { findFloorIndex } from '../findFloorIndex';
 import { breakLines, type Line } from './breakLines';
 import type { TextMetrics } from './types';
 

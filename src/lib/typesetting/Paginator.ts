@@ -1,7 +1,7 @@
 import { createSliceTimer } from '../async/createSliceTimer';
+import { findFloorIndex } from '../collections/findFloorIndex';
 import { clampOffset } from '../document/readWork';
 import type { StoredWork, TextRange, WorkIndex } from '../document/types';
-import { findFloorIndex } from '../findFloorIndex';
 import { getNextLineStart, type Line } from './breakLines';
 import { cutPageBackward, cutPageForward, findAnchorPageStart, type Section } from './cutPage';
 import { layoutPage } from './layoutPage';

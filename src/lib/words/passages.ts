@@ -1,10 +1,10 @@
-import { shiftRange, slicePassage } from '../dictionary/analysisText';
+import { slicePassage } from '../dictionary/analysisText';
 import type { Passage } from '../dictionary/types';
 import { getReadings, joinParagraphs } from '../document/documentText';
+import { mergeRanges, shiftRange } from '../document/ranges';
 import type { Paragraph, TextRange } from '../document/types';
 import { findSentence } from '../japanese/sentences';
 import { formatExcerpt } from '../reader/excerpts';
-import { mergeRanges } from '../reader/ranges';
 import type { Page } from '../typesetting/types';
 
 /** start and end mark the word in text. */

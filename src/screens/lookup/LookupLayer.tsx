@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { useStrings } from '../../hooks/useStrings';
 import { lookupStrings } from '../../i18n/lookup';
-import { createId } from '../../lib/createId';
+import { createId } from '../../lib/random/createId';
 import { useLookupRequest, useReader, useWordListRequest } from '../reader/ReaderContext';
 import { PassageWordList } from './components/PassageWordList';
 import { LookupContent } from './LookupContent';

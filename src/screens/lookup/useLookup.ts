@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
-import { shiftRange } from '../../lib/dictionary/analysisText';
 import type { Passage, Word, WordCandidate } from '../../lib/dictionary/types';
+import { shiftRange } from '../../lib/document/ranges';
 import type { Paragraph, TextRange } from '../../lib/document/types';
 import { trimSelection } from '../../lib/words/matchRange';
 import { createPassage } from '../../lib/words/passages';

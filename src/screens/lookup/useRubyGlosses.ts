@@ -3,8 +3,8 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useServices } from '../../hooks/useServices';
 import { useLanguage } from '../../hooks/useStrings';
-import { shiftRange } from '../../lib/dictionary/analysisText';
 import { findRubyGlosses } from '../../lib/dictionary/rubyGlosses';
+import { shiftRange } from '../../lib/document/ranges';
 import type { OverlayText, Page } from '../../lib/typesetting/types';
 import { createPagePassage } from '../../lib/words/passages';
 

@@ -1,7 +1,7 @@
+import { memoizeAsync } from '../../lib/async/memoizeAsync';
 import type { Work } from '../../lib/catalogue/types';
 import { clampOffset } from '../../lib/document/readWork';
 import type { Paragraph, StoredWork, TextRange } from '../../lib/document/types';
-import { memoizeAsync } from '../../lib/memoizeAsync';
 import { listContents, type ContentsEntry } from '../../lib/reader/contents';
 import { PageNavigator } from '../../lib/reader/PageNavigator';
 import { getFinishedOffset, type Slide, type TurnDirection } from '../../lib/reader/slides';

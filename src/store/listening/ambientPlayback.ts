@@ -1,7 +1,7 @@
 import { synthesizeLoop } from '../../lib/ambient/synthesizeLoop';
 import type { AmbientSound, AudioLoop } from '../../lib/ambient/types';
+import { createTaskQueue } from '../../lib/async/createTaskQueue';
 import { runTaskInSlices } from '../../lib/async/task';
-import { createTaskQueue } from '../../lib/createTaskQueue';
 import type { AppServices } from '../appServices';
 import type { AppStore, RootState } from '../createStore';
 import { selectIsSpeaking, selectListening, setIsAmbientSuspended } from '../listeningSlice';

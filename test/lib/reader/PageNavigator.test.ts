@@ -1,5 +1,5 @@
+import { containsOffset } from '../../../src/lib/document/ranges';
 import type { NavigationEvent } from '../../../src/lib/reader/PageNavigator';
-import { containsOffset } from '../../../src/lib/reader/ranges';
 import { TITLE_OFFSET } from '../../../src/lib/reader/slides';
 import { createPaginator, createProse, createWork, getCurrentPage, openNavigator } from './support';
 

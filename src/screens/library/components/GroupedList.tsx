@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { BottomSpacer } from '../../../components/Screen';
-import { insertGroupHeaders } from '../../../lib/insertGroupHeaders';
+import { insertGroupHeaders } from '../../../lib/collections/insertGroupHeaders';
 
 interface GroupedListProps<Item> {
   /** Ordered by group. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppStore } from '../../../hooks/storeHooks';
 import { useServices } from '../../../hooks/useServices';
-import { containsOffset } from '../../../lib/reader/ranges';
+import { containsOffset } from '../../../lib/document/ranges';
 import { selectReadingState } from '../../../store/librarySlice';
 import { ReadAloudPlayer } from '../../../store/listening/ReadAloudPlayer';
 import type { Reader } from '../createReader';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LineIcon } from '../../../components/LineIcon';
+import { containsOffset, hasOverlap, isSameRange } from '../../../lib/document/ranges';
 import type { TextRange } from '../../../lib/document/types';
-import { containsOffset, hasOverlap, isSameRange } from '../../../lib/reader/ranges';
 import type { Highlight } from '../../../lib/reading/types';
 import { getRangeRects } from '../../../lib/typesetting/hitTesting';
 import type { Page } from '../../../lib/typesetting/types';

@@ -2,7 +2,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Typography } from '../../../components/Typography';
 import { useStrings } from '../../../hooks/useStrings';
 import { readerStrings } from '../../../i18n/reader';
-import { hasOverlap } from '../../../lib/reader/ranges';
+import { hasOverlap } from '../../../lib/document/ranges';
 import { MAX_MARGIN_TEXT_SCALE } from '../pager/RunningHead';
 import { useCurrentPage, useReader, useViewState } from '../ReaderContext';
 import { MarginChip } from '../toolbar/MarginChip';

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
+import { isSameRange } from '../../../lib/document/ranges';
 import type { TextRange } from '../../../lib/document/types';
-import { isSameRange } from '../../../lib/reader/ranges';
 import { SelectionDrag } from '../../../lib/reader/SelectionDrag';
 import type { Point } from '../../../lib/typesetting/types';
 import { useReader } from '../ReaderContext';

@@ -1,9 +1,9 @@
 import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { createCandidateRanker } from '../../../../src/lib/ai/model/rankCandidates';
+import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
 import { lookupWord } from '../../../../src/lib/dictionary/lookupWord';
 import type { Ruby } from '../../../../src/lib/dictionary/types';
-import { memoizeAsync } from '../../../../src/lib/memoizeAsync';
 import { createUse } from './createUse';
 
 const getDictionary = memoizeAsync(openBundledDictionary);

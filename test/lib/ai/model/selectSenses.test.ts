@@ -2,8 +2,8 @@ import { openBundledDictionary } from '../../../../scripts/dictionary/openDictio
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { selectSenses } from '../../../../src/lib/ai/model/selectSenses';
 import { describeSenses } from '../../../../src/lib/ai/model/senseChoices';
+import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
 import { findEntries } from '../../../../src/lib/dictionary/findEntries';
-import { memoizeAsync } from '../../../../src/lib/memoizeAsync';
 import { createUse } from './createUse';
 
 const getDictionary = memoizeAsync(openBundledDictionary);

@@ -1,9 +1,9 @@
 import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { findMissingRubies, selectWords } from '../../../../src/lib/ai/model/selectWords';
+import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
 import { segmentIntoCandidates } from '../../../../src/lib/dictionary/segmentText';
 import type { Passage } from '../../../../src/lib/dictionary/types';
-import { memoizeAsync } from '../../../../src/lib/memoizeAsync';
 
 const getDictionary = memoizeAsync(openBundledDictionary);
 

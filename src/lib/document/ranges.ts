@@ -1,4 +1,4 @@
-import type { TextRange } from '../document/types';
+import type { TextRange } from './types';
 
 export function containsOffset(range: TextRange, offset: number): boolean {
   return range.start <= offset && offset < range.end;
@@ -15,4 +15,8 @@ export function hasOverlap(first: TextRange, second: TextRange): boolean {
 /** Returns the smallest range that covers both. */
 export function mergeRanges(first: TextRange, second: TextRange): TextRange {
   return { start: Math.min(first.start, second.start), end: Math.max(first.end, second.end) };
+}
+
+export function shiftRange<Range extends TextRange>(range: Range, distance: number): Range {
+  return { ...range, start: range.start + distance, end: range.end + distance };
 }
