@@ -10,6 +10,8 @@ const OUTPUT_PATH = path.join(__dirname, '../src/lib/typesetting/fontMetrics.jso
 /** Alphabets and general punctuation; later code points are full-width. */
 const LAST_PROPORTIONAL_CODE_POINT = 0x2049;
 
+const FIRST_SUPPLEMENTARY_IDEOGRAPH = 0x20000;
+
 function openFont(packageName: string, family: string, weight: string): Font {
   const fontPath = `@expo-google-fonts/${packageName}/${weight}/${family}_${weight}.ttf`;
   const font = create(readFileSync(require.resolve(fontPath)));
@@ -40,6 +42,9 @@ async function buildFontMetrics(): Promise<void> {
   const proportionalCodePoints = listSharedCodePoints([mincho.regular, gothic.regular]).filter(
     codePoint => codePoint <= LAST_PROPORTIONAL_CODE_POINT,
   );
+  const supplementaryCodePoints = listSharedCodePoints([mincho.regular, gothic.regular]).filter(
+    codePoint => codePoint >= FIRST_SUPPLEMENTARY_IDEOGRAPH,
+  );
   const describeFont = (font: Font) => ({
     ascent: font.ascent,
     descent: -font.descent,
@@ -53,6 +58,7 @@ async function buildFontMetrics(): Promise<void> {
     unitsPerEm: mincho.regular.unitsPerEm,
     roundedCharacters: String.fromCodePoint(...roundedCodePoints),
     proportionalCharacters: String.fromCodePoint(...proportionalCodePoints),
+    supplementaryIdeographs: String.fromCodePoint(...supplementaryCodePoints),
     mincho: describeFamily(mincho),
     gothic: describeFamily(gothic),
     rounded: describeFamily(rounded),

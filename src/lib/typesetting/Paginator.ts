@@ -1,16 +1,15 @@
-import { createSliceTimer } from '../async/createSliceTimer';
 import { findFloorIndex } from '../collections/findFloorIndex';
 import { clampOffset } from '../document/readWork';
-import type { StoredWork, TextRange, WorkIndex } from '../document/types';
-import { getNextLineStart, type Line } from './breakLines';
-import { cutPageBackward, cutPageForward, findAnchorPageStart, type Section } from './cutPage';
+import type { Paragraph, StoredWork, TextRange } from '../document/types';
+import { getNextLineStart, type Line, LineBreaker } from './LineBreaker';
 import { layoutPage } from './layoutPage';
 import { LineReader } from './LineReader';
+import { addBoundary, createSections, hasPageAt, type Section } from './sections';
 import type { Page, PageGeometry } from './types';
 
 const CACHED_PAGE_COUNT = 12;
 
-/** Checked after each page, so it is well below the 8 ms that a slice may take. */
+/** A slice ends after the step that reaches this, so it is well below the 8 ms that a slice may take. */
 const COUNT_SLICE_DURATION_MS = 3;
 
 /** The user waits for a jump, so it takes longer slices than the count. */
@@ -22,67 +21,46 @@ interface PaginatorInput {
   anchorOffset: number;
 }
 
-interface SectionPages extends Section {
-  /** The page boundaries found so far: ascending, with no page missing between them. */
-  boundaries: number[];
-}
-
-function createSections(index: WorkIndex, reader: LineReader): SectionPages[] {
-  const end = index.textEnd + 1;
-  const starts = [...new Set([0, ...index.pageBreakOffsets, index.bodyEnd + 1])]
-    .filter(start => start < end)
-    .sort((left, right) => left - right);
-  return starts.map((start, position) => ({
-    start,
-    end: starts[position + 1] ?? end,
-    reader,
-    boundaries: [],
-  }));
-}
-
-function hasPageAt({ boundaries }: SectionPages, offset: number): boolean {
-  return boundaries[0] <= offset && offset < boundaries[boundaries.length - 1];
-}
-
 export function getPageNumber(pageStarts: number[], offset: number): number {
   return findFloorIndex(pageStarts, offset, start => start) + 1;
 }
 
 /**
- * Divides a work into pages. The section that holds anchorOffset is cut forward and backward from
- * it, so opening costs the same anywhere; the others are cut from their start. The result does not
+ * Divides a work into pages. The section that holds anchorOffset is paginated forward and backward from
+ * it, so opening costs the same anywhere; the others are paginated from their start. The result does not
  * depend on the order in which pages are requested.
  */
 export class Paginator {
-  private readonly index: WorkIndex;
+  private readonly work: StoredWork;
   private readonly geometry: PageGeometry;
   private readonly anchorOffset: number;
-  private readonly sections: SectionPages[];
+  private readonly sections: Section[];
+  /** Weak, so that lines are released when the work drops a chunk from its own cache. */
+  private readonly breakers = new WeakMap<Paragraph, LineBreaker>();
   /** By start offset, the least recently used first. */
   private readonly cachedPages = new Map<number, Page>();
 
   constructor({ work, geometry, anchorOffset }: PaginatorInput) {
-    this.index = work.index;
+    this.work = work;
     this.geometry = geometry;
     this.anchorOffset = clampOffset(work.index, anchorOffset);
-    this.sections = createSections(work.index, new LineReader(work, geometry));
+    this.sections = createSections(work.index);
   }
 
   async getPageAt(requestedOffset: number): Promise<Page> {
-    const offset = clampOffset(this.index, requestedOffset);
+    const offset = clampOffset(this.work.index, requestedOffset);
     const section = this.sections[findFloorIndex(this.sections, offset, ({ start }) => start)];
-    const waitIfSliceEnded = createSliceTimer(JUMP_SLICE_DURATION_MS);
+    const reader = this.createReader(JUMP_SLICE_DURATION_MS);
     while (!hasPageAt(section, offset)) {
-      await waitIfSliceEnded();
-      await this.extendTowards(section, offset);
+      await addBoundary({ reader, section, offset, anchorOffset: this.anchorOffset });
     }
-    const position = findFloorIndex(section.boundaries, offset, boundary => boundary);
-    const [start, end] = section.boundaries.slice(position);
-    return this.getPage(section, { start, end });
+    const pageIndex = findFloorIndex(section.boundaries, offset, boundary => boundary);
+    const [start, end] = section.boundaries.slice(pageIndex, pageIndex + 2);
+    return this.getPage(reader, section, { start, end });
   }
 
   async getNextPage(page: Page): Promise<Page | null> {
-    return page.end > this.index.textEnd ? null : this.getPageAt(page.end);
+    return page.end > this.work.index.textEnd ? null : this.getPageAt(page.end);
   }
 
   async getPreviousPage(page: Page): Promise<Page | null> {
@@ -91,12 +69,11 @@ export class Paginator {
 
   /** Returns the start offset of every page, or null if signal aborts. */
   async countPages(signal?: AbortSignal): Promise<number[] | null> {
-    const waitIfSliceEnded = createSliceTimer(COUNT_SLICE_DURATION_MS);
+    const reader = this.createReader(COUNT_SLICE_DURATION_MS);
     for (const section of this.sections) {
       for (const offset of [section.start, section.end - 1]) {
         while (!signal?.aborted && !hasPageAt(section, offset)) {
-          await this.extendTowards(section, offset);
-          await waitIfSliceEnded();
+          await addBoundary({ reader, section, offset, anchorOffset: this.anchorOffset });
         }
       }
     }
@@ -105,34 +82,18 @@ export class Paginator {
       : this.sections.flatMap(({ boundaries }) => boundaries.slice(0, -1));
   }
 
-  /** Finds one more boundary, on the side of offset. */
-  private async extendTowards(section: SectionPages, offset: number): Promise<void> {
-    // A concurrent call can add the same boundary during an await, hence each second check.
-    const { boundaries } = section;
-    if (boundaries.length === 0) {
-      const hasAnchor = section.start <= this.anchorOffset && this.anchorOffset < section.end;
-      const start = hasAnchor
-        ? await findAnchorPageStart(section, this.anchorOffset)
-        : section.start;
-      if (boundaries.length === 0) {
-        boundaries.push(start);
-      }
-    } else if (offset < boundaries[0]) {
-      const start = await cutPageBackward(section, boundaries[0]);
-      if (start < boundaries[0]) {
-        boundaries.unshift(start);
-      }
-    } else if (offset >= boundaries[boundaries.length - 1]) {
-      const end = await cutPageForward(section, boundaries[boundaries.length - 1]);
-      if (end > boundaries[boundaries.length - 1]) {
-        boundaries.push(end);
-      }
-    }
+  private createReader(sliceDurationMs: number): LineReader {
+    const getBreaker = (paragraph: Paragraph) => {
+      const breaker = this.breakers.get(paragraph) ?? new LineBreaker(paragraph, this.geometry);
+      this.breakers.set(paragraph, breaker);
+      return breaker;
+    };
+    return new LineReader(this.work, getBreaker, sliceDurationMs);
   }
 
-  private async getPage(section: SectionPages, range: TextRange): Promise<Page> {
+  private async getPage(reader: LineReader, section: Section, range: TextRange): Promise<Page> {
     const { cachedPages } = this;
-    const newPage = cachedPages.get(range.start) ?? (await this.createPage(section, range));
+    const newPage = cachedPages.get(range.start) ?? (await this.createPage(reader, section, range));
     const page = cachedPages.get(range.start) ?? newPage;
     cachedPages.delete(range.start);
     cachedPages.set(range.start, page);
@@ -143,13 +104,13 @@ export class Paginator {
     return page;
   }
 
-  private async createPage(section: SectionPages, range: TextRange): Promise<Page> {
+  private async createPage(reader: LineReader, section: Section, range: TextRange): Promise<Page> {
     const lines: Line[] = [];
-    await section.reader.visitLines(range.start, 1, line => {
+    await reader.visitLines(range.start, 1, line => {
       lines.push(line);
       return getNextLineStart(line) < range.end;
     });
-    // Cutting backward leaves the remainder on a section's first page. Set to the left, it reads
+    // Paginating backward leaves the remainder on a section's first page. Set to the left, it reads
     // as a chapter opening and joins the page that follows.
     const isRemainder =
       range.start === section.start &&

@@ -9,8 +9,27 @@ const FIRST_FULL_WIDTH_CHARACTER = '\u2100';
 /** In em, for a letter that only a system font has. */
 const UNKNOWN_LETTER_ADVANCE = 0.6;
 
+const SUPPLEMENTARY_IDEOGRAPH_PATTERN = /^[\ud840-\ud8bf]/;
+const MISSING_GLYPH = '※';
+
+/** The variants that make up most occurrences of missing ideographs, and their standard forms. */
+const STANDARD_FORMS: Partial<Record<string, string>> = { '\u{2B779}': '念', '\u{24360}': '熱' };
+
 function getFontMetrics({ typeface, isBold }: FontFace) {
   return fontMetrics[typeface][isBold ? 'bold' : 'regular'];
+}
+
+/** True for an ideograph above U+FFFF that the bundled fonts lack; system fonts rarely have one. */
+export function isMissingIdeograph(character: string): boolean {
+  return (
+    SUPPLEMENTARY_IDEOGRAPH_PATTERN.test(character) &&
+    !fontMetrics.supplementaryIdeographs.includes(character.slice(0, 2))
+  );
+}
+
+/** Returns what is drawn for character, so that a missing glyph never shows as an empty box. */
+export function substituteMissingIdeograph(character: string): string {
+  return isMissingIdeograph(character) ? (STANDARD_FORMS[character] ?? MISSING_GLYPH) : character;
 }
 
 /** A native Text has one family, so text that Zen Maru Gothic lacks is set in Noto Sans. */

@@ -44,13 +44,13 @@ export function computePageGeometry(input: PageGeometryInput): PageGeometry {
     settings.rubyGloss ? MIN_GLOSS_LINE_SPACING : 0,
   );
   const linePitch = roundToPixel(fontSize * lineSpacing, pixelRatio);
-  const laneCount = settings.rubyGloss ? 2 : 1;
-  const outerLaneWidth = Math.min(linePitch - fontSize, laneCount * RUBY_SCALE * fontSize);
+  const labelRowCount = settings.rubyGloss ? 2 : 1;
+  const outerGapWidth = Math.min(linePitch - fontSize, labelRowCount * RUBY_SCALE * fontSize);
 
   const margins = MARGINS[settings.margins];
   const marginScale = Math.max(1, Math.min(window.width, window.height) / PHONE_WIDTH);
   const safeWidth = window.width - insets.left - insets.right;
-  const sideMargin = Math.max(margins.horizontal * marginScale, outerLaneWidth + MIN_RUBY_MARGIN);
+  const sideMargin = Math.max(margins.horizontal * marginScale, outerGapWidth + MIN_RUBY_MARGIN);
   const gapCount = Math.max(0, countWholeUnits(safeWidth - 2 * sideMargin - fontSize, linePitch));
   const textWidth = fontSize + gapCount * linePitch;
 
@@ -75,10 +75,10 @@ export function computePageGeometry(input: PageGeometryInput): PageGeometry {
     characterPitch,
     linePitch,
     lineLength,
-    outerLaneWidth,
-    blockWidth: textWidth + outerLaneWidth,
+    outerGapWidth,
+    blockWidth: textWidth + outerGapWidth,
     blockTop: roundToPixel(textAreaTop + (textAreaHeight - lineLength) / 2, pixelRatio),
-    blockRight: insets.left + (safeWidth + textWidth) / 2 + outerLaneWidth,
+    blockRight: insets.left + (safeWidth + textWidth) / 2 + outerGapWidth,
     runningHead: { ...band, y: headTop, height: RUNNING_HEAD_HEIGHT },
     runningFoot: { ...band, y: footTop, height: RUNNING_FOOT_HEIGHT },
   };

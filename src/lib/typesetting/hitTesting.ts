@@ -19,8 +19,8 @@ function getDistance(point: Point, rect: Rect): number {
 
 function findNearestCell(page: Page, point: Point): Cell | null {
   // A column whose character or ruby is under the point comes before any that is merely near.
-  const getLineDistance = ({ cells, laneRects }: PageLine) =>
-    [...cells, ...laneRects].some(rect => getDistance(point, rect) === 0)
+  const getLineDistance = ({ cells, gapRects }: PageLine) =>
+    [...cells, ...gapRects].some(rect => getDistance(point, rect) === 0)
       ? -1
       : getDistanceToRect(point, getBoundingRect(cells)).x;
   const textLines = page.lines.filter(({ cells }) => cells.length > 0);

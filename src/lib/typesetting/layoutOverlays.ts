@@ -1,5 +1,5 @@
 import { isLatinLabel, measureLabel, splitGraphemes } from './labels';
-import { Lane, type LabelRequest } from './Lane';
+import { LineGap, type LabelRequest } from './LineGap';
 import { floorToPixel, getRubySize, LENGTH_TOLERANCE } from './lengths';
 import { getBoundingRect, selectCells } from './rects';
 import type { FontFace, OverlayText, Page, PageLine, TextRun } from './types';
@@ -24,18 +24,18 @@ function getLength(text: string, size: number): number {
   return measureLabel(text, OVERLAY_FACE) * size;
 }
 
-function addReading(lane: Lane, request: LabelRequest): void {
-  const { fontSize, pixelRatio } = lane.geometry;
+function addReading(lineGap: LineGap, request: LabelRequest): void {
+  const { fontSize, pixelRatio } = lineGap.geometry;
   const size = Math.min(
     getRubySize(fontSize, pixelRatio),
-    floorToPixel(Math.max(lane.width, fontSize * MIN_READING_SIZE), pixelRatio),
+    floorToPixel(Math.max(lineGap.width, fontSize * MIN_READING_SIZE), pixelRatio),
   );
   const length = getLength(request.text, size);
-  const strip = lane.findStrip(request, { width: size, length }, READING_LIMITS);
+  const strip = lineGap.findStrip(request, { width: size, length }, READING_LIMITS);
   if (strip && strip.height >= length * MIN_READING_SHRINK) {
-    const area = lane.reserveArea(strip, request.base, Math.max(length, request.base.height));
+    const area = lineGap.reserveArea(strip, request.base, Math.max(length, request.base.height));
     const style = { role: 'addedReading', face: OVERLAY_FACE, fontSize: size } as const;
-    lane.builder.addLabel(request.text, { ...area, isSpread: true }, style);
+    lineGap.builder.addLabel(request.text, { ...area, isSpread: true }, style);
   }
 }
 
@@ -50,15 +50,15 @@ function shortenGloss(text: string, maxLength: number): string | undefined {
   });
 }
 
-function addGloss(lane: Lane, request: LabelRequest): void {
-  const size = getRubySize(lane.geometry.fontSize, lane.geometry.pixelRatio);
+function addGloss(lineGap: LineGap, request: LabelRequest): void {
+  const size = getRubySize(lineGap.geometry.fontSize, lineGap.geometry.pixelRatio);
   const length = getLength(request.text, size);
-  const strip = lane.findStrip(request, { width: size, length }, GLOSS_LIMITS);
+  const strip = lineGap.findStrip(request, { width: size, length }, GLOSS_LIMITS);
   const text = strip && shortenGloss(request.text, strip.height / size);
-  if (text && size <= lane.width + LENGTH_TOLERANCE) {
-    const area = lane.reserveArea(strip, request.base, getLength(text, size));
+  if (text && size <= lineGap.width + LENGTH_TOLERANCE) {
+    const area = lineGap.reserveArea(strip, request.base, getLength(text, size));
     const style = { role: 'gloss', face: OVERLAY_FACE, fontSize: size } as const;
-    lane.builder.addLabel(text, { ...area, isSpread: false }, style);
+    lineGap.builder.addLabel(text, { ...area, isSpread: false }, style);
   }
 }
 
@@ -76,11 +76,11 @@ function getGlossPart({ start, end, text }: OverlayText, line: PageLine): string
 }
 
 function createRequests(
-  { line, geometry }: Lane,
+  { line, geometry }: LineGap,
   overlays: OverlayText[],
   getPart: typeof getGlossPart,
 ): LabelRequest[] {
-  // The two rows of an inline note have no lane of their own.
+  // The two rows of an inline note have no line gap of their own.
   const noteSize = getRubySize(geometry.fontSize, geometry.pixelRatio);
   const lineCells = line.cells.filter(cell => cell.width > noteSize);
   const labels = overlays
@@ -99,9 +99,11 @@ export function layoutOverlays(
   { readings, glosses }: { readings: OverlayText[]; glosses: OverlayText[] },
 ): TextRun[] {
   return page.lines.flatMap(line => {
-    const lane = new Lane(line, page.geometry);
-    createRequests(lane, readings, getReadingPart).forEach(request => addReading(lane, request));
-    createRequests(lane, glosses, getGlossPart).forEach(request => addGloss(lane, request));
-    return lane.builder.runs;
+    const lineGap = new LineGap(line, page.geometry);
+    createRequests(lineGap, readings, getReadingPart).forEach(request =>
+      addReading(lineGap, request),
+    );
+    createRequests(lineGap, glosses, getGlossPart).forEach(request => addGloss(lineGap, request));
+    return lineGap.builder.runs;
   });
 }

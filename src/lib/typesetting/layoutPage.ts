@@ -1,9 +1,10 @@
 import type { TextRange } from '../document/types';
-import type { Line } from './breakLines';
+import type { Line } from './LineBreaker';
 import type { Column } from './draw/Column';
 import { drawBlockBoxes } from './draw/drawBlockBoxes';
 import { drawColumn } from './draw/drawColumn';
 import { LENGTH_TOLERANCE, sumLengths } from './lengths';
+import { getMaxBlankLineCount, getMaxPageWidth } from './lineWidth';
 import { getRight } from './rects';
 import type { Page, PageGeometry, PageLine } from './types';
 
@@ -19,12 +20,20 @@ function getUsedWidth(lines: Line[]): number {
   return sumLengths(lines.map(line => line.width)) - (lines[0]?.leadingGap ?? 0);
 }
 
+function removeExcessBlankLines(lines: Line[], geometry: PageGeometry): Line[] {
+  let blankLineCount = 0;
+  return lines.filter(line => {
+    blankLineCount = line.isBlank ? blankLineCount + 1 : 0;
+    return blankLineCount <= getMaxBlankLineCount(geometry);
+  });
+}
+
 /** Returns the lines that take room: the text, and as many blank lines before it as fit. */
-function selectVisibleLines(lines: Line[], { blockWidth }: PageGeometry): Line[] {
+function selectVisibleLines(lines: Line[], geometry: PageGeometry): Line[] {
   const blankFlags = lines.map(line => line.isBlank);
   const end = blankFlags.lastIndexOf(false) + 1;
   let start = blankFlags.indexOf(false);
-  while (start > 0 && getUsedWidth(lines.slice(start - 1, end)) <= blockWidth + LENGTH_TOLERANCE) {
+  while (start > 0 && getUsedWidth(lines.slice(start - 1, end)) <= getMaxPageWidth(geometry)) {
     start--;
   }
   return lines.slice(start, end);
@@ -33,6 +42,9 @@ function selectVisibleLines(lines: Line[], { blockWidth }: PageGeometry): Line[]
 /** Returns the blank width at the right of the page. */
 function getStartMargin(visibleLines: Line[], { geometry, isRemainder }: PageInput): number {
   const freeWidth = geometry.blockWidth - getUsedWidth(visibleLines);
+  if (freeWidth < 0) {
+    return Math.min(0, freeWidth + geometry.outerGapWidth);
+  }
   const textLines = visibleLines.filter(line => !line.isBlank);
   const isCentred =
     textLines.some(line => line.measured.paragraph.style?.isPageCentred) ||
@@ -42,12 +54,12 @@ function getStartMargin(visibleLines: Line[], { geometry, isRemainder }: PageInp
     const textWidth = getUsedWidth(visibleLines.slice(visibleLines.indexOf(textLines[0])));
     return freeWidth - (geometry.blockWidth - textWidth) / 2;
   }
-  return isRemainder ? freeWidth : Math.min(0, freeWidth);
+  return isRemainder ? freeWidth : 0;
 }
 
 function drawColumns(input: PageInput): Column[] {
   const { geometry } = input;
-  const visibleLines = selectVisibleLines(input.lines, geometry);
+  const visibleLines = selectVisibleLines(removeExcessBlankLines(input.lines, geometry), geometry);
   let left = geometry.blockRight - getStartMargin(visibleLines, input);
   return visibleLines.map((line, index) => {
     left -= line.width - (index === 0 ? line.leadingGap : 0);
@@ -59,15 +71,15 @@ function createPageLine(line: Line, columns: Column[]): PageLine {
   const { start, end } = line;
   const index = columns.findIndex(column => column.line === line);
   if (index < 0) {
-    return { start, end, laneLeft: 0, laneRight: 0, cells: [], laneRects: [] };
+    return { start, end, gapLeft: 0, gapRight: 0, cells: [], gapRects: [] };
   }
   const { x, cells, sideItemRects, tapTargets } = columns[index];
-  const laneLeft = x + line.measured.metrics.fontSize / 2;
-  const laneRects = [...sideItemRects, ...cells, ...tapTargets.map(({ rect }) => rect)].filter(
-    rect => getRight(rect) > laneLeft + LENGTH_TOLERANCE,
+  const gapLeft = x + line.measured.metrics.fontSize / 2;
+  const gapRects = [...sideItemRects, ...cells, ...tapTargets.map(({ rect }) => rect)].filter(
+    rect => getRight(rect) > gapLeft + LENGTH_TOLERANCE,
   );
-  const laneRight = x - line.leftExtent + line.width - (index === 0 ? line.leadingGap : 0);
-  return { start, end, laneLeft, laneRight, cells, laneRects };
+  const gapRight = x - line.leftExtent + line.width - (index === 0 ? line.leadingGap : 0);
+  return { start, end, gapLeft, gapRight, cells, gapRects };
 }
 
 export function layoutPage(input: PageInput): Page {

@@ -1,4 +1,4 @@
-import { breakLines, type Line } from './breakLines';
+import { breakLines, type Line } from './LineBreaker';
 import { drawColumn } from './draw/drawColumn';
 import { splitGraphemes } from './labels';
 import { roundToPixel } from './lengths';
@@ -35,7 +35,7 @@ function createMetrics(input: VerticalTextInput): TextMetrics {
     linePitch,
     lineLength: fontSize * input.maxRowCount,
     blockWidth: linePitch * input.maxColumnCount,
-    outerLaneWidth: 0,
+    outerGapWidth: 0,
     pixelRatio: input.pixelRatio,
     hasRuby: false,
   };

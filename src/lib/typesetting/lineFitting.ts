@@ -39,7 +39,8 @@ export function getStartTrim(measured: MeasuredParagraph, start: number): number
 export function getEndAllowance(measured: MeasuredParagraph, { end }: TextRange): number {
   const index = measured.getCellStart(end - 1);
   const character = measured.text[index];
-  const canHang = isSpace(character) || HANGING_PUNCTUATION.includes(character);
+  const isBodySize = measured.sizes[index] <= measured.metrics.fontSize;
+  const canHang = isSpace(character) || (isBodySize && HANGING_PUNCTUATION.includes(character));
   return canHang && !measured.hasFlag(index, Flag.inlineNote | Flag.annotated)
     ? Math.min(measured.advances[index], measured.metrics.characterPitch)
     : Math.max(0, measured.endTrims[index]);
@@ -50,13 +51,13 @@ export function getCompressibleBlanks(
   measured: MeasuredParagraph,
   index: number,
   line: TextRange,
-): [before: number, after: number] {
+): { before: number; after: number } {
   const keepsEndBlank =
     measured.getCellEnd(index) >= line.end || FULL_STOPS.includes(measured.text[index]);
-  return [
-    index === line.start ? 0 : Math.max(0, measured.startTrims[index]),
-    keepsEndBlank ? 0 : Math.max(0, measured.endTrims[index]),
-  ];
+  return {
+    before: index === line.start ? 0 : Math.max(0, measured.startTrims[index]),
+    after: keepsEndBlank ? 0 : Math.max(0, measured.endTrims[index]),
+  };
 }
 
 export function getCompressibleLength(measured: MeasuredParagraph, line: TextRange): number {
@@ -64,7 +65,8 @@ export function getCompressibleLength(measured: MeasuredParagraph, line: TextRan
   let length = 0;
   for (let index = line.start; index < line.end; index++) {
     if (startTrims[index] > 0 || endTrims[index] > 0) {
-      length += sumLengths(getCompressibleBlanks(measured, index, line));
+      const { before, after } = getCompressibleBlanks(measured, index, line);
+      length += before + after;
     }
   }
   return length;

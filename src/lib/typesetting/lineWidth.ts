@@ -1,10 +1,15 @@
 import { FIGURE_PLACEHOLDER } from '../document/documentText';
 import type { TextRange } from '../document/types';
+import { LENGTH_TOLERANCE } from './lengths';
 import type { MeasuredParagraph } from './measure/MeasuredParagraph';
 import { BLOCK_BOX_PADDING } from './paragraphFrame';
+import type { TextMetrics } from './types';
 
 /** In em, beside a column that has no annotation. */
 const MIN_COLUMN_GAP = 0.2;
+
+/** The share of a page's columns that consecutive blank lines may take. */
+const MAX_BLANK_RATIO = 0.4;
 
 export interface LineWidth {
   /** The share of the page's width, from the left edge of the previous line's ink. */
@@ -28,9 +33,19 @@ export function getBoxEnds({ paragraph }: MeasuredParagraph, { start, end }: Tex
   };
 }
 
+/** Wider lines may reach into the left margin as far as ruby does into the right one. */
+export function getMaxPageWidth({ blockWidth, outerGapWidth }: TextMetrics): number {
+  return blockWidth + outerGapWidth + LENGTH_TOLERANCE;
+}
+
+/** Further blank lines in a row take no room, so that a title and its text share a narrow page. */
+export function getMaxBlankLineCount({ blockWidth, linePitch }: TextMetrics): number {
+  return Math.max(1, Math.floor(Math.ceil(blockWidth / linePitch) * MAX_BLANK_RATIO));
+}
+
 /** A line is one pitch wide unless its ink needs more. */
 export function measureLineWidth(measured: MeasuredParagraph, indexes: TextRange): LineWidth {
-  const { fontSize, linePitch, outerLaneWidth } = measured.metrics;
+  const { fontSize, linePitch, outerGapWidth } = measured.metrics;
   const { opensBox, closesBox } = getBoxEnds(measured, indexes);
   const padding = fontSize * BLOCK_BOX_PADDING;
   const halfSize = getMaximum(measured.sizes, indexes, fontSize) / 2;
@@ -45,10 +60,7 @@ export function measureLineWidth(measured: MeasuredParagraph, indexes: TextRange
     halfSize + fontSize * MIN_COLUMN_GAP,
     rightExtent + (isObject ? padding : 0),
   );
-  const firstLineRightWidth = Math.min(
-    rightWidth,
-    Math.max(rightExtent, halfSize + outerLaneWidth),
-  );
+  const firstLineRightWidth = Math.min(rightWidth, Math.max(rightExtent, halfSize + outerGapWidth));
   return {
     width: leftExtent + rightWidth,
     leadingGap: rightWidth - firstLineRightWidth,

@@ -1,4 +1,5 @@
-import type { Line } from './breakLines';
+import type { Annotation } from '../document/types';
+import type { Line } from './LineBreaker';
 import { LENGTH_TOLERANCE } from './lengths';
 import {
   getCompressibleBlanks,
@@ -7,13 +8,15 @@ import {
   getNaturalLength,
   getStartTrim,
 } from './lineFitting';
-import { isDiagram } from './measure/applyStyles';
 import { Flag } from './measure/MeasuredParagraph';
 import { getForcedRowBreak } from './measure/measureInlineObjects';
+import { selectCells } from './rects';
 import type { Cell, Point } from './types';
 
 /** In em. A line that would need more between its characters stays short. */
 const MAX_EXPANSION = 0.3;
+
+const NO_BLANKS = { before: 0, after: 0 };
 
 export interface PositionedCell extends Cell {
   /** Into the paragraph. */
@@ -45,7 +48,7 @@ function distributeSlack(line: Line, cellStarts: number[], slack: number): numbe
       !measured.hasFlag(cellStarts[position + 1], Flag.noSpaceBefore),
   );
   const isTooLoose = slack > gapPositions.length * fontSize * MAX_EXPANSION;
-  if (slack > 0 && line.isJustified && !isTooLoose && !isDiagram(measured.text)) {
+  if (slack > 0 && line.isJustified && !isTooLoose && !measured.isDiagram) {
     const pixelCount = Math.floor(slack * pixelRatio + LENGTH_TOLERANCE);
     gapPositions.forEach((position, gapIndex) => {
       expansions[position] = Math.ceil((pixelCount - gapIndex) / gapPositions.length) / pixelRatio;
@@ -54,31 +57,23 @@ function distributeSlack(line: Line, cellStarts: number[], slack: number): numbe
   return expansions;
 }
 
-/** Moves the cells of each inline note into two rows, within the length that they share. */
-function arrangeInlineNotes(line: Line, cells: PositionedCell[], centreX: number): void {
-  const { measured } = line;
-  for (const note of measured.paragraph.annotations) {
-    if (note.kind !== 'inlineNote' || note.end <= line.start || note.start >= line.end) {
-      continue;
-    }
-    const noteCells = cells.filter(({ start }) => start >= note.start && start < note.end);
-    const rowBreak = getForcedRowBreak(measured, note);
-    const firstRowCount =
-      rowBreak === null
-        ? Math.ceil(noteCells.length / 2)
-        : noteCells.filter(({ index }) => index < rowBreak).length;
-    const top = noteCells[0]?.y;
-    const length = noteCells.reduce((total, cell) => total + cell.height - cell.expansion, 0);
-    const rowPitch = length / Math.max(firstRowCount, noteCells.length - firstRowCount);
-    noteCells.forEach((cell, position) => {
-      const isFirstRow = position < firstRowCount;
-      cell.x = isFirstRow ? centreX : centreX - cell.width;
-      cell.y = top + (isFirstRow ? position : position - firstRowCount) * rowPitch;
-      cell.glyphTop = cell.y;
-      cell.height = rowPitch;
-      cell.expansion = 0;
-    });
-  }
+/** Moves the cells of an inline note into two rows, within the length that they share. */
+function arrangeInlineNote(cells: PositionedCell[], rowBreak: number | null, centreX: number) {
+  const firstRowCount =
+    rowBreak === null
+      ? Math.ceil(cells.length / 2)
+      : cells.filter(({ index }) => index < rowBreak).length;
+  const top = cells[0]?.y;
+  const length = cells.reduce((total, cell) => total + cell.height - cell.expansion, 0);
+  const rowPitch = length / Math.max(firstRowCount, cells.length - firstRowCount);
+  cells.forEach((cell, position) => {
+    const isFirstRow = position < firstRowCount;
+    cell.x = isFirstRow ? centreX : centreX - cell.width;
+    cell.y = top + (isFirstRow ? position : position - firstRowCount) * rowPitch;
+    cell.glyphTop = cell.y;
+    cell.height = rowPitch;
+    cell.expansion = 0;
+  });
 }
 
 function getCellLeft(line: Line, index: number, centreX: number): number {
@@ -110,7 +105,11 @@ function getTextTop(line: Line, naturalLength: number, cellCount: number): numbe
 }
 
 /** Justifies a line and gives each cell its area. origin is the top of the column's centre line. */
-export function positionCells(line: Line, origin: Point): PositionedCell[] {
+export function positionCells(
+  line: Line,
+  annotations: Annotation[],
+  origin: Point,
+): PositionedCell[] {
   const { measured, indexes } = line;
   const { advances, insets, paragraph } = measured;
   const cellStarts = measured.listCellStarts(indexes);
@@ -124,8 +123,9 @@ export function positionCells(line: Line, origin: Point): PositionedCell[] {
     if (index === line.bottomAlignedIndex && !line.isJustified) {
       y += Math.max(0, slack);
     }
-    const [blankBefore, blankAfter] = getCompressibleBlanks(measured, index, indexes);
-    const trim = position === 0 ? getStartTrim(measured, index) : blankBefore * compressionRatio;
+    const blanks =
+      compressionRatio > 0 ? getCompressibleBlanks(measured, index, indexes) : NO_BLANKS;
+    const trim = position === 0 ? getStartTrim(measured, index) : blanks.before * compressionRatio;
     const expansion = expansions[position];
     const cell = {
       index,
@@ -134,13 +134,18 @@ export function positionCells(line: Line, origin: Point): PositionedCell[] {
       x: getCellLeft(line, index, origin.x),
       y: y - Math.min(0, trim),
       width: measured.sizes[index],
-      height: advances[index] - Math.max(0, trim) - blankAfter * compressionRatio + expansion,
+      height: advances[index] - Math.max(0, trim) - blanks.after * compressionRatio + expansion,
       glyphTop: y - trim + insets[index],
       expansion,
     };
     y = cell.y + cell.height;
     return cell;
   });
-  arrangeInlineNotes(line, cells, origin.x);
+  for (const annotation of annotations) {
+    if (annotation.kind === 'inlineNote') {
+      const noteCells = selectCells(cells, annotation);
+      arrangeInlineNote(noteCells, getForcedRowBreak(measured, annotation), origin.x);
+    }
+  }
   return cells;
 }

@@ -27,10 +27,10 @@ export interface TextMetrics {
   /** The distance between column centres. */
   linePitch: number;
   lineLength: number;
-  /** The width that the columns of one page can use, including outerLaneWidth. */
+  /** The width that the columns of one page can use, including outerGapWidth. */
   blockWidth: number;
   /** The room for ruby to the right of a page's first column. */
-  outerLaneWidth: number;
+  outerGapWidth: number;
   pixelRatio: number;
   hasRuby: boolean;
 }
@@ -72,12 +72,12 @@ export interface Rule extends Rect {
 export interface Cell extends TextRange, Rect {}
 
 export interface PageLine extends TextRange {
-  /** The edges of the lane: the gap to the right of the column, in which its ruby is set. */
-  laneLeft: number;
-  laneRight: number;
+  /** The edges of the line gap to the right of the column, in which its ruby is set. */
+  gapLeft: number;
+  gapRight: number;
   cells: Cell[];
-  /** What occupies the lane: ruby, marks, side lines, and anything wider than body text. */
-  laneRects: Rect[];
+  /** What occupies the line gap: ruby, marks, side lines, and anything wider than body text. */
+  gapRects: Rect[];
 }
 
 export interface TapTarget {

@@ -1,4 +1,5 @@
 import { SMALL_KANA } from './characterClasses';
+import { substituteMissingIdeograph } from './fonts';
 import type { RunOrientation } from './types';
 
 interface VerticalForm {
@@ -23,13 +24,14 @@ const MIRRORED_CHARACTERS = 'ー〜～';
 
 const DOUBLE_QUOTE_FORMS: Partial<Record<string, string>> = { '“': '〝', '”': '〟' };
 
-/** Text offers no vertical glyph substitution, so this picks a code point or a transform. */
-export function getVerticalForm(character: string): VerticalForm {
+const formsByCharacter = new Map<string, VerticalForm>();
+
+function createVerticalForm(character: string): VerticalForm {
   const presentationIndex = HORIZONTAL_FORMS.indexOf(character);
   if (presentationIndex >= 0) {
     return { glyph: PRESENTATION_FORMS[presentationIndex], orientation: 'stacked', shift: 0 };
   }
-  const glyph = DOUBLE_QUOTE_FORMS[character] ?? character;
+  const glyph = DOUBLE_QUOTE_FORMS[character] ?? substituteMissingIdeograph(character);
   if (MIRRORED_CHARACTERS.includes(glyph)) {
     return { glyph, orientation: 'mirrored', shift: 0 };
   }
@@ -40,4 +42,22 @@ export function getVerticalForm(character: string): VerticalForm {
     return { glyph, orientation: 'stacked', shift: SMALL_KANA_SHIFT };
   }
   return { glyph, orientation: 'stacked', shift: glyph === '．' ? FULL_STOP_SHIFT : 0 };
+}
+
+/** Text offers no vertical glyph substitution, so this picks a code point or a transform. */
+export function getVerticalForm(character: string): VerticalForm {
+  let form = formsByCharacter.get(character);
+  if (!form) {
+    form = createVerticalForm(character);
+    formsByCharacter.set(character, form);
+  }
+  return form;
+}
+
+/** Returns how far down a half of 〳〵 moves to touch the other, across a gap of spacing. */
+export function getRepeatMarkShift(character: string, spacing: number): number {
+  if (character === '〵') {
+    return -spacing / 2;
+  }
+  return character === '〳' || character === '〴' ? spacing / 2 : 0;
 }

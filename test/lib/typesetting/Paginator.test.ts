@@ -78,6 +78,21 @@ test('an empty work has one page', async () => {
   expect(await createPaginator('').countPages()).toEqual([0]);
 });
 
+test('a long run of blank lines does not separate a title from its text', async () => {
+  const page = await createPaginator(`題${'\n'.repeat(20)}本文`, geometry).getPageAt(0);
+  expect(page.runs.map(run => run.rows.join(''))).toEqual(['題', '本文']);
+});
+
+test('breaking one long paragraph yields to the event loop', async () => {
+  let time = 0;
+  const getTime = jest.spyOn(Date, 'now').mockImplementation(() => (time += 100));
+  const scheduleTimeout = jest.spyOn(globalThis, 'setTimeout');
+  await createPaginator('あ'.repeat(3000), geometry, 3000).getPageAt(3000);
+  const timeoutCount = scheduleTimeout.mock.calls.length;
+  [getTime, scheduleTimeout].forEach(spy => spy.mockRestore());
+  expect(timeoutCount).toBeGreaterThan(5);
+});
+
 test('an offset outside the work gives the nearest page', async () => {
   const paginator = createPaginator('あ'.repeat(100), geometry, 5000);
   expect((await paginator.getPageAt(-5)).start).toBe(0);

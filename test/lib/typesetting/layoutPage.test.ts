@@ -52,6 +52,14 @@ describe('base text', () => {
     expect(findGlyph(page, '㐂').run.face.typeface).toBe('gothic');
   });
 
+  test.each([
+    ['\u{210E4}', '※'],
+    ['\u{2B779}', '念'],
+    ['𠮟', '𠮟'],
+  ])('the supplementary ideograph %s is drawn as %s', async (character, glyph) => {
+    expect((await layoutFirstPage(character)).runs[0].rows).toEqual([glyph]);
+  });
+
   test('every stacked run has a pitch of whole device pixels', async () => {
     const markup = '「峠《とうげ》の茶屋《ちゃや》で」、ちょっと休《やす》んだ。'.repeat(12);
     const { runs } = await layoutFirstPage(markup, getPhoneGeometry());
@@ -74,6 +82,11 @@ describe('ruby', () => {
     expect(findGlyph(page, 'た').width).toBe(FONT_SIZE / 2);
     expect(getGlyphDistance(page, '煙', 'た')).toBeCloseTo(0);
     expect(getGlyphDistance(page, '草', 'ば')).toBeCloseTo(0);
+  });
+
+  test('keeps the halves of a long repeat mark together when it is spread', async () => {
+    const page = await layoutFirstPage('愚図愚図《ぐづ／＼》');
+    expect(getGlyphDistance(page, '〳', '〵')).toBeCloseTo(FONT_SIZE / 2);
   });
 
   test('overhangs adjacent kana without moving them', async () => {
@@ -138,7 +151,31 @@ describe('annotations', () => {
     expect(getGlyphDistance(page, '上', '中')).toBeCloseTo(0);
   });
 
-  test('okurigana sit right and order marks left, below their character', async () => {
+  test('ruby and marks in an inline note lie on the outer side of their row', async () => {
+    const page = await layoutFirstPage(
+      '［＃割り注］上《かみ》の道［＃「道」に傍点］と下《しも》だ［＃割り注終わり］',
+    );
+    const [upperRuby, mark, lowerRuby] = ['か', '﹅', 'し'].map(text => findGlyph(page, text).x);
+    expect(Math.min(upperRuby, mark)).toBeGreaterThan(findGlyph(page, '上').x);
+    expect(lowerRuby).toBeLessThan(findGlyph(page, '下').x);
+    expect(findCollisions(page.runs)).toEqual([]);
+  });
+
+  test('the lines of a Chinese poem align, whatever kunten they have', async () => {
+    const page = await layoutFirstPage('夜静［＃（カニシテ）］聞［＃二］山雨［＃一］\n孤灯一巻書');
+    expect(getGlyphDistance(page, '雨', '書')).toBeCloseTo(0);
+    expect(findGlyph(page, '二').x).toBeCloseTo(
+      findGlyph(page, '聞').x - findGlyph(page, '二').width,
+    );
+  });
+
+  test('a heading does not cost its page a column', async () => {
+    const body = '本文\n'.repeat(30);
+    const page = await layoutFirstPage(`題［＃「題」は大見出し］\n${body}`);
+    expect(page.lines).toHaveLength((await layoutFirstPage(body)).lines.length);
+  });
+
+  test('in prose, okurigana sit right and order marks left, below their character', async () => {
     const page = await layoutFirstPage('読［＃（ム）］［＃レ］書');
     expect(findGlyph(page, 'ム').x).toBeGreaterThan(findGlyph(page, 'レ').x);
     expect(findGlyph(page, 'レ').y).toBeCloseTo(getBottom(findGlyph(page, '読')));

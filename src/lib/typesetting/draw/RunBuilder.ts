@@ -2,7 +2,7 @@ import { resolveFace } from '../fonts';
 import { isLatinLabel, measureLabel, splitGraphemes } from '../labels';
 import { floorToPixel, roundToPixel } from '../lengths';
 import type { FontFace, Point, RunRole, TextRun } from '../types';
-import { getVerticalForm } from '../verticalForms';
+import { getRepeatMarkShift, getVerticalForm } from '../verticalForms';
 
 /** In points: how far a glyph may lie from a row of an existing run and still join it. */
 const MERGE_TOLERANCE = 0.4;
@@ -37,12 +37,12 @@ export class RunBuilder {
     const x = centre.x + shift * style.fontSize;
     const y = centre.y - shift * style.fontSize;
     const face = resolveFace(glyph, style.face);
+    const glyphStyle = face === style.face ? style : { ...style, face };
     const canMerge = orientation === 'stacked' && !style.isItalic;
-    if (!canMerge || !this.appendToRun(glyph, { x, y }, { ...style, face })) {
+    if (!canMerge || !this.appendToRun(glyph, { x, y }, glyphStyle)) {
       const rowPitch = roundToPixel(pitch, this.pixelRatio);
       this.runs.push({
-        ...style,
-        face,
+        ...glyphStyle,
         orientation,
         rows: [glyph],
         rowPitch,
@@ -77,9 +77,10 @@ export class RunBuilder {
       const rowPitch = emLength * pitch;
       this.addRow(text, { orientation: 'rotated', x: area.x, y: top, rowPitch }, labelStyle);
     } else {
-      splitGraphemes(text).forEach((character, row) =>
-        this.addGlyph(character, { x: area.x, y: top + (row + 0.5) * pitch }, pitch, labelStyle),
-      );
+      splitGraphemes(text).forEach((character, row) => {
+        const y = top + (row + 0.5) * pitch + getRepeatMarkShift(character, pitch - fontSize);
+        this.addGlyph(character, { x: area.x, y }, pitch, labelStyle);
+      });
     }
     const endSpace = (pitch - fontSize) / 2;
     return { top: top + endSpace, length: emLength * pitch - 2 * endSpace };

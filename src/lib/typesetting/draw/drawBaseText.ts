@@ -3,7 +3,9 @@ import { measureTextWidth, resolveFace } from '../fonts';
 import { LENGTH_TOLERANCE } from '../lengths';
 import { Flag, type MeasuredParagraph } from '../measure/MeasuredParagraph';
 import type { PositionedCell } from '../positionCells';
-import { getRuleThickness, type Column } from './Column';
+import { getRepeatMarkShift } from '../verticalForms';
+import type { Column } from './Column';
+import { getRuleThickness } from './rules';
 import type { RunStyle } from './RunBuilder';
 
 /** In em, at each end of a dash. */
@@ -12,7 +14,6 @@ const DASH_INSET = 0.07;
 /** In em: horizontal text is condensed to this width. */
 const MAX_HORIZONTAL_WIDTH = 1.1;
 
-const LOWER_REPEAT_MARK = '〵';
 const STYLE_FLAGS = Flag.bold | Flag.italic | Flag.proportional | Flag.inlineNote;
 
 function getCellText({ text, paragraph }: MeasuredParagraph, cell: PositionedCell): string {
@@ -104,8 +105,7 @@ function drawUprightCell(column: Column, cell: PositionedCell): void {
     column.builder.addRow(text, row, style);
     return;
   }
-  // The halves of 〳〵 must touch whatever the character spacing is.
-  const shift = text === LOWER_REPEAT_MARK ? cell.width - pitch : 0;
+  const shift = getRepeatMarkShift(text, pitch - cell.width);
   const centre = { x, y: cell.glyphTop + pitch / 2 + shift };
   column.builder.addGlyph(text, centre, pitch + cell.expansion, style);
 }

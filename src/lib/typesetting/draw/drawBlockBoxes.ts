@@ -1,7 +1,8 @@
 import { getBoxEnds } from '../lineWidth';
 import { BLOCK_BOX_PADDING } from '../paragraphFrame';
 import type { Rule } from '../types';
-import { createBoxRules, getRuleThickness, type BoxEdge, type Column } from './Column';
+import type { Column } from './Column';
+import { createBoxRules, getRuleThickness, type BoxEdge } from './rules';
 
 function drawBlockBox(columns: Column[]): Rule[] {
   const [first, last] = [columns[0], columns[columns.length - 1]];

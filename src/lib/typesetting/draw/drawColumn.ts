@@ -1,8 +1,9 @@
-import type { Line } from '../breakLines';
+import type { Line } from '../LineBreaker';
 import type { Point } from '../types';
 import { Column } from './Column';
 import { drawBaseText } from './drawBaseText';
 import { drawInlineObjects } from './drawInlineObjects';
+import { drawKunten } from './drawKunten';
 import { drawSideItems } from './drawSideItems';
 
 /** origin is the top of the column's centre line. */
@@ -10,6 +11,7 @@ export function drawColumn(line: Line, origin: Point): Column {
   const column = new Column(line, origin);
   drawBaseText(column);
   drawSideItems(column);
+  drawKunten(column);
   drawInlineObjects(column);
   return column;
 }

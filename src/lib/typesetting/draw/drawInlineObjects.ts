@@ -1,35 +1,8 @@
 import type { Annotation, AnnotationOf } from '../../document/types';
-import { BOX_PADDING, getFigureSize, groupKunten } from '../measure/measureInlineObjects';
+import { BOX_PADDING, getFigureSize } from '../measure/measureInlineObjects';
 import { getBoundingRect, selectCells } from '../rects';
-import type { FontFace } from '../types';
-import { createBoxRules, getRuleThickness, type BoxEdge, type Column } from './Column';
-
-/** In Mincho, the hairlines of 一 and 二 vanish at half size. */
-const ORDER_MARK_FACE: FontFace = { typeface: 'gothic', isBold: false };
-
-function drawKunten(column: Column, annotations: Annotation[]): void {
-  const { measured } = column.line;
-  for (const group of groupKunten(measured, annotations)) {
-    const cell = column.cells.find(({ index }) => index === group.index);
-    if (!cell) {
-      continue;
-    }
-    const { fontSize } = group;
-    const top = cell.y + cell.height - cell.expansion - group.length;
-    const drawMarks = (text: string, x: number, face: FontFace) => {
-      if (text !== '') {
-        const length = Math.min((text.length * measured.getPitch(cell.width)) / 2, group.length);
-        column.builder.addLabel(
-          text,
-          { x, top, length, isSpread: true },
-          { role: 'body', face, fontSize },
-        );
-      }
-    };
-    drawMarks(group.okurigana, cell.x + cell.width - fontSize / 2, measured.getFace(cell.index));
-    drawMarks(group.order, cell.x + fontSize / 2, ORDER_MARK_FACE);
-  }
-}
+import type { Column } from './Column';
+import { createBoxRules, getRuleThickness, type BoxEdge } from './rules';
 
 function drawBox(column: Column, box: Annotation): void {
   const { line } = column;
@@ -80,12 +53,7 @@ function addNote(column: Column, annotation: AnnotationOf<'editorialNote' | 'gai
 }
 
 export function drawInlineObjects(column: Column): void {
-  const { line } = column;
-  const annotations = line.measured.paragraph.annotations.filter(
-    ({ start, end }) => end >= line.start && start <= line.end,
-  );
-  drawKunten(column, annotations);
-  for (const annotation of annotations) {
+  for (const annotation of column.annotations) {
     if (annotation.kind === 'box') {
       drawBox(column, annotation);
     } else if (annotation.kind === 'figure') {

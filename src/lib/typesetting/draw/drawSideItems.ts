@@ -1,11 +1,12 @@
 import type { EmphasisMark, SideLineStyle } from '../../document/types';
-import { splitGraphemes } from '../labels';
-import { floorToPixel, sumLengths } from '../lengths';
+import { floorToPixel } from '../lengths';
 import { Flag, type SideItem } from '../measure/MeasuredParagraph';
 import type { PositionedCell } from '../positionCells';
 import { getBoundingRect } from '../rects';
 import type { Rect } from '../types';
-import { getRuleThickness, type Column } from './Column';
+import type { Column } from './Column';
+import { drawLabel } from './drawLabel';
+import { getRuleThickness } from './rules';
 
 /** scale is relative to the ruby size; the geometric marks fill their em box, the sesame does not. */
 const EMPHASIS_GLYPHS: Record<EmphasisMark, { glyph: string; scale: number }> = {
@@ -27,48 +28,13 @@ const SIDE_LINE_INSET = 0.06;
 
 function getItemArea(column: Column, item: SideItem, cells: PositionedCell[]): Rect {
   const { y, height } = getBoundingRect(cells);
-  const isRight = item.annotation.side === 'right';
+  const isRight = item.isInNote ? cells[0].x >= column.x : item.annotation.side === 'right';
   return {
     x: isRight ? column.x + item.distance : column.x - item.distance - item.thickness,
     y,
     width: item.thickness,
     height: height - cells[cells.length - 1].expansion,
   };
-}
-
-/** Returns the share of a label that belongs to this line, in proportion to its base. */
-function sliceLabel(column: Column, item: SideItem, text: string): string {
-  const { indexes, measured } = column.line;
-  const graphemes = splitGraphemes(text);
-  const baseLength = sumLengths(measured.advances, item.start, item.end);
-  const getGraphemeIndex = (index: number) => {
-    const length = sumLengths(measured.advances, item.start, Math.min(index, item.end));
-    return Math.round((graphemes.length * length) / baseLength);
-  };
-  return graphemes.slice(getGraphemeIndex(indexes.start), getGraphemeIndex(indexes.end)).join('');
-}
-
-function drawLabel(column: Column, item: SideItem, area: Rect, fullText: string): Rect {
-  const { indexes, measured } = column.line;
-  const text = sliceLabel(column, item, fullText);
-  if (text === '') {
-    return area;
-  }
-  const hasStart = item.start >= indexes.start;
-  const top = area.y - (hasStart ? item.startOverhang : 0);
-  const bottom = area.y + area.height + (item.end <= indexes.end ? item.endOverhang : 0);
-  const isSpread =
-    item.annotation.kind === 'ruby' && !measured.hasFlag(item.start, Flag.proportional);
-  const span = column.builder.addLabel(
-    text,
-    { x: area.x + area.width / 2, top, length: bottom - top, isSpread },
-    {
-      role: 'ruby',
-      face: { ...measured.getFace(item.start), isBold: false },
-      fontSize: area.width,
-    },
-  );
-  return { ...area, y: span.top, height: span.length };
 }
 
 function drawEmphasisMark(column: Column, cell: PositionedCell, area: Rect, mark: EmphasisMark) {
@@ -110,22 +76,32 @@ function drawSideLine(column: Column, area: Rect, lineStyle: SideLineStyle): voi
   });
 }
 
+function drawSideItem(column: Column, item: SideItem, cells: PositionedCell[]): void {
+  const { annotation } = item;
+  let area = getItemArea(column, item, cells);
+  if (annotation.kind === 'sideLine') {
+    drawSideLine(column, area, annotation.lineStyle);
+  } else if (annotation.kind === 'emphasisMark') {
+    drawEmphasisMark(column, cells[0], area, annotation.mark);
+  } else {
+    area = drawLabel(column, { item, cells, area, text: annotation.text });
+  }
+  column.sideItemRects.push(area);
+}
+
+function splitNoteRows({ x, line }: Column, cells: PositionedCell[]): PositionedCell[][] {
+  const noteCells = cells.filter(({ index }) => line.measured.hasFlag(index, Flag.inlineNote));
+  const rows = [noteCells.filter(cell => cell.x >= x), noteCells.filter(cell => cell.x < x)];
+  return rows.filter(row => row.length > 0);
+}
+
 export function drawSideItems(column: Column): void {
   const { indexes, measured } = column.line;
   for (const item of measured.sideItems) {
-    if (item.end <= indexes.start || item.start >= indexes.end) {
-      continue;
+    if (item.end > indexes.start && item.start < indexes.end) {
+      const cells = column.cells.filter(({ index }) => index >= item.start && index < item.end);
+      const rows = item.isInNote ? splitNoteRows(column, cells) : [cells];
+      rows.forEach(row => drawSideItem(column, item, row));
     }
-    const { annotation } = item;
-    const cells = column.cells.filter(({ index }) => index >= item.start && index < item.end);
-    let area = getItemArea(column, item, cells);
-    if (annotation.kind === 'sideLine') {
-      drawSideLine(column, area, annotation.lineStyle);
-    } else if (annotation.kind === 'emphasisMark') {
-      drawEmphasisMark(column, cells[0], area, annotation.mark);
-    } else {
-      area = drawLabel(column, item, area, annotation.text);
-    }
-    column.sideItemRects.push(area);
   }
 }

@@ -2,6 +2,8 @@ import type { Annotation, AnnotationOf, Paragraph, TextRange } from '../../docum
 import { roundToPixel } from '../lengths';
 import type { FontFace, TextMetrics } from '../types';
 
+const BOX_DRAWING_PATTERN = /[━-╋]/;
+
 export const Flag = {
   /** Shares the cell of the previous code unit. */
   continuation: 1 << 0,
@@ -30,11 +32,25 @@ export interface SideItem extends TextRange {
   thickness: number;
   startOverhang: number;
   endOverhang: number;
+  /** Within a two-row note, an item is set on the outer side of its own row. */
+  isInNote: boolean;
+}
+
+/** The marks of one character: okurigana at its lower right and the order mark at its lower left. */
+export interface KuntenGroup {
+  index: number;
+  okurigana: string;
+  order: string;
+  fontSize: number;
+  /** The length that the marks take below the character; 0 if they are set beside the column. */
+  length: number;
 }
 
 /** The arrays have one entry for each UTF-16 code unit of the paragraph, in points. */
 export class MeasuredParagraph {
   readonly text: string;
+  /** A table or diagram of box-drawing characters depends on every cell having one length. */
+  readonly isDiagram: boolean;
   readonly flags: number[];
   readonly sizes: number[];
   /** The length of each cell along the line. */
@@ -48,6 +64,7 @@ export class MeasuredParagraph {
   /** From the centre line of the column to the outer edge of the ink. */
   readonly extents: { right: number[]; left: number[] };
   readonly sideItems: SideItem[] = [];
+  readonly kuntenGroups: KuntenGroup[] = [];
 
   constructor(
     readonly paragraph: Paragraph,
@@ -55,6 +72,7 @@ export class MeasuredParagraph {
   ) {
     const createArray = (value: number) => new Array<number>(paragraph.text.length).fill(value);
     this.text = paragraph.text;
+    this.isDiagram = BOX_DRAWING_PATTERN.test(paragraph.text);
     this.flags = createArray(0);
     this.sizes = createArray(metrics.fontSize);
     this.advances = createArray(metrics.characterPitch);

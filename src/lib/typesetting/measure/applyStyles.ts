@@ -9,13 +9,6 @@ const CAPTION_SCALE = 0.75;
 const SMALL_TEXT_SCALE = 0.6;
 const MIN_DIAGRAM_SCALE = 0.5;
 
-const BOX_DRAWING_PATTERN = /[━-╋]/;
-
-/** A table or diagram of box-drawing characters depends on every cell having one length. */
-export function isDiagram(text: string): boolean {
-  return BOX_DRAWING_PATTERN.test(text);
-}
-
 function getScale(annotation: Annotation): number {
   switch (annotation.kind) {
     case 'heading':
@@ -80,7 +73,7 @@ function shrinkDiagram(measured: MeasuredParagraph): void {
 /** Sets each character's size and style flags. */
 export function applyStyles(measured: MeasuredParagraph, annotations: Annotation[]): void {
   const { fontSize, pixelRatio } = measured.metrics;
-  if (isDiagram(measured.text)) {
+  if (measured.isDiagram) {
     shrinkDiagram(measured);
   }
   for (const annotation of annotations) {

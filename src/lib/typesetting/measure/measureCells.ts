@@ -2,6 +2,7 @@ import type { Annotation, TextRange } from '../../document/types';
 import { COMBINING_MARKS, LATIN_CHARACTERS } from '../characterClasses';
 import { measureTextWidth } from '../fonts';
 import { Flag, type MeasuredParagraph } from './MeasuredParagraph';
+import { visitMatches } from './visitMatches';
 
 const MAX_HORIZONTAL_IN_VERTICAL_LENGTH = 4;
 
@@ -24,17 +25,6 @@ const LATIN_BREAK_PATTERN = /^(?: [^ ]|[-—–/][A-Za-z])/;
 
 const NOT_PROPORTIONAL =
   Flag.horizontalInVertical | Flag.inlineNote | Flag.figure | Flag.continuation;
-
-export function visitMatches(
-  text: string,
-  pattern: RegExp,
-  visit: (range: TextRange) => void,
-): void {
-  pattern.lastIndex = 0;
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    visit({ start: match.index, end: pattern.lastIndex });
-  }
-}
 
 function joinIntoCell(measured: MeasuredParagraph, { start, end }: TextRange): void {
   measured.addFlag({ start: start + 1, end }, Flag.continuation | Flag.noBreakBefore);

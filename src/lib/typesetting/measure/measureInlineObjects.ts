@@ -1,5 +1,4 @@
 import type { Annotation, AnnotationOf } from '../../document/types';
-import { getRubySize } from '../lengths';
 import type { TextMetrics } from '../types';
 import { Flag, type MeasuredParagraph } from './MeasuredParagraph';
 
@@ -27,35 +26,6 @@ export function getFigureSize(figure: AnnotationOf<'figure'>, metrics: TextMetri
       ? metrics.fontSize / Math.max(width, height)
       : Math.min(1, maxWidth / width, metrics.lineLength / height);
   return { width: width * scale, height: height * scale };
-}
-
-/** The marks of one character: okurigana on the right and the order mark on the left, below it. */
-interface KuntenGroup {
-  index: number;
-  okurigana: string;
-  order: string;
-  fontSize: number;
-  length: number;
-}
-
-export function groupKunten(measured: MeasuredParagraph, annotations: Annotation[]): KuntenGroup[] {
-  const groups = new Map<number, KuntenGroup>();
-  for (const annotation of annotations) {
-    if (annotation.kind === 'kunten' && measured.text !== '') {
-      const index = measured.getCellStart(Math.max(0, measured.getIndexRange(annotation).end - 1));
-      const fontSize = getRubySize(measured.sizes[index], measured.metrics.pixelRatio);
-      const group = groups.get(index) ?? { index, okurigana: '', order: '', fontSize, length: 0 };
-      group[annotation.role] += annotation.text;
-      // Multiples of half the pitch keep the column to few runs.
-      group.length = Math.min(
-        (measured.getPitch(measured.sizes[index]) / 2) *
-          Math.max(group.okurigana.length, group.order.length),
-        measured.metrics.lineLength / 2,
-      );
-      groups.set(index, group);
-    }
-  }
-  return [...groups.values()].filter(({ index }) => !measured.hasFlag(index, Flag.inlineNote));
 }
 
 /** Returns the index at which the second row starts, if the source sets it and the note is short. */
@@ -127,9 +97,5 @@ export function measureInlineObjects(measured: MeasuredParagraph, annotations: A
     } else if (annotation.kind === 'heading' && annotation.placement !== 'block') {
       addSpaceAfterHeading(measured, annotation);
     }
-  }
-  for (const { index, length } of groupKunten(measured, annotations)) {
-    measured.padCell(index, 0, length);
-    measured.endTrims[index] = 0;
   }
 }

@@ -1,9 +1,10 @@
 import type { Annotation, Paragraph } from '../../document/types';
 import type { TextMetrics } from '../types';
-import { applyStyles, isDiagram } from './applyStyles';
+import { applyStyles } from './applyStyles';
 import { measureCells } from './measureCells';
 import { MeasuredParagraph, type SideAnnotation } from './MeasuredParagraph';
 import { measureInlineObjects } from './measureInlineObjects';
+import { measureKunten } from './measureKunten';
 import { measurePunctuation } from './measurePunctuation';
 import { measureSideAnnotations } from './measureSideAnnotations';
 
@@ -17,10 +18,11 @@ export function measureParagraph(paragraph: Paragraph, metrics: TextMetrics): Me
   const inlineAnnotations = paragraph.annotations.filter(item => !isSideAnnotation(item));
   applyStyles(measured, inlineAnnotations);
   measureCells(measured, inlineAnnotations);
-  if (!isDiagram(paragraph.text)) {
+  if (!measured.isDiagram) {
     measurePunctuation(measured);
   }
   measureInlineObjects(measured, inlineAnnotations);
+  measureKunten(measured, inlineAnnotations);
   measureSideAnnotations(measured, paragraph.annotations.filter(isSideAnnotation));
   return measured;
 }

@@ -4,8 +4,8 @@ import {
   MIDDLE_DOTS,
   OPENING_BRACKETS,
 } from '../characterClasses';
-import { visitMatches } from './measureCells';
 import { Flag, type MeasuredParagraph } from './MeasuredParagraph';
+import { visitMatches } from './visitMatches';
 
 const CLOSING_PUNCTUATION = CLOSING_BRACKETS + HANGING_PUNCTUATION;
 const PUNCTUATION_PATTERN = new RegExp(

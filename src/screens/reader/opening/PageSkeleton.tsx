@@ -10,7 +10,7 @@ export function PageSkeleton() {
   const strings = useStrings(commonStrings);
   const geometry = usePageGeometry();
   const { blockTop, blockWidth, fontSize, lineLength, linePitch } = geometry;
-  const firstColumnLeft = geometry.blockRight - geometry.outerLaneWidth - fontSize;
+  const firstColumnLeft = geometry.blockRight - geometry.outerGapWidth - fontSize;
   return (
     <View
       accessible

@@ -58,9 +58,15 @@ const block = fc
     ([[opening, closing], text]) =>
       `［＃ここから${opening}］\n${text}\n［＃ここで${closing}終わり］`,
   );
+const verse = fc
+  .array(fc.constantFrom('', '', '［＃レ］', '［＃（ヲ）］', '［＃（ントスル）］［＃レ］'), {
+    minLength: 7,
+    maxLength: 7,
+  })
+  .map(marks => marks.map(mark => `山${mark}`).join(''));
 const separator = fc.constantFrom('', '\n'.repeat(12), '［＃改ページ］', '［＃ページの左右中央］');
 
-export const markupArbitrary = joinItems(fc.oneof(line, line, block, separator), 8, '\n');
+export const markupArbitrary = joinItems(fc.oneof(line, line, block, verse, separator), 8, '\n');
 
 export const geometryArbitrary = fc
   .record({

@@ -1,7 +1,7 @@
 import { getPhoneGeometry } from '../../../../scripts/shared/phoneGeometry';
 import { parseMarkup } from '../../../../src/lib/aozora/parseWork';
 import { createMemoryWork } from '../../../../src/lib/document/memoryWork';
-import { breakLines } from '../../../../src/lib/typesetting/breakLines';
+import { breakLines } from '../../../../src/lib/typesetting/LineBreaker';
 import { Paginator } from '../../../../src/lib/typesetting/Paginator';
 import { getBottom } from '../../../../src/lib/typesetting/rects';
 import type { TypeSettings } from '../../../../src/lib/typesetting/settings';

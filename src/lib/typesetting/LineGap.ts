@@ -19,7 +19,7 @@ interface LabelLimits {
 }
 
 /** Allocates the free room in the gap to the right of one column. */
-export class Lane {
+export class LineGap {
   readonly width: number;
   readonly builder: RunBuilder;
   private readonly occupiedRects: Rect[];
@@ -28,9 +28,9 @@ export class Lane {
     readonly line: PageLine,
     readonly geometry: PageGeometry,
   ) {
-    this.width = line.laneRight - line.laneLeft;
+    this.width = line.gapRight - line.gapLeft;
     this.builder = new RunBuilder(geometry.pixelRatio);
-    this.occupiedRects = [...line.laneRects];
+    this.occupiedRects = [...line.gapRects];
   }
 
   /** Returns the innermost free strip beside the base that holds the label, or else the longest. */
@@ -59,11 +59,11 @@ export class Lane {
 
   /** A label lies against the text, or against something that is already beside its base. */
   private listStripLefts(base: Rect, width: number): number[] {
-    const innerLeft = this.line.laneLeft + Math.min(0, this.width - width) / 2;
+    const innerLeft = this.line.gapLeft + Math.min(0, this.width - width) / 2;
     const outerLefts = this.occupiedRects
       .filter(rect => rect.y < getBottom(base) && getBottom(rect) > base.y)
       .map(getRight)
-      .filter(left => left + width <= this.line.laneRight + LENGTH_TOLERANCE);
+      .filter(left => left + width <= this.line.gapRight + LENGTH_TOLERANCE);
     return [innerLeft, ...outerLefts.sort((left, right) => left - right)];
   }
 

@@ -43,7 +43,7 @@ function findLineSpan(
 ): LineSpan {
   const { alignment } = frame;
   const textLength = measured.text.length;
-  const start = previousLines.at(-1)?.indexes.end ?? 0;
+  const start = previousLines[previousLines.length - 1]?.indexes.end ?? 0;
   const top = getLineTop(frame, previousLines.length);
   const createSpan = (end: number, bottom: number, bottomAlignedIndex: number | null) => ({
     indexes: { start, end },
@@ -88,29 +88,51 @@ export function getNextLineStart({ end, indexes, measured }: Line): number {
   return indexes.end === measured.text.length ? end + 1 : end;
 }
 
-/** Breaks one paragraph, independently of all others. An empty paragraph has one line. */
-export function breakLines(paragraph: Paragraph, metrics: TextMetrics): Line[] {
-  const measured = measureParagraph(paragraph, metrics);
-  clampLeadingSpaces(measured);
-  const frame = getFrame(measured);
-  const role = getRole(paragraph);
-  const isBlank = paragraph.text.trim() === '' && !paragraph.style?.boxPosition;
-  const lines: Line[] = [];
-  do {
+/** Breaks one paragraph into lines on demand, independently of all other paragraphs. */
+export class LineBreaker {
+  /** The lines found so far. An empty paragraph has one. */
+  readonly lines: Line[] = [];
+  private readonly measured: MeasuredParagraph;
+  private readonly frame: ParagraphFrame;
+  private readonly role: Line['role'];
+  private readonly isBlank: boolean;
+
+  constructor(paragraph: Paragraph, metrics: TextMetrics) {
+    this.measured = measureParagraph(paragraph, metrics);
+    clampLeadingSpaces(this.measured);
+    this.frame = getFrame(this.measured);
+    this.role = getRole(paragraph);
+    this.isBlank = paragraph.text.trim() === '' && !paragraph.style?.boxPosition;
+  }
+
+  /** Appends the next line to lines; returns false if the paragraph has no more. */
+  addLine(): boolean {
+    const { measured, frame, lines } = this;
+    const { paragraph, text } = measured;
+    if (lines[lines.length - 1]?.indexes.end === text.length) {
+      return false;
+    }
     const span = findLineSpan(measured, frame, lines);
+    const cutIn = lines.length === 0 && span.indexes.end < text.length ? frame.cutIn : null;
     lines.push({
       start: paragraph.start + span.indexes.start,
       end: paragraph.start + span.indexes.end,
       measured,
-      cutInEnd: 0,
-      isBlank,
-      role,
+      cutInEnd: cutIn?.end ?? 0,
+      isBlank: this.isBlank,
+      role: cutIn ? 'heading' : this.role,
       ...span,
       ...measureLineWidth(measured, span.indexes),
     });
-  } while (lines[lines.length - 1].indexes.end < paragraph.text.length);
-  if (frame.cutIn && lines.length > 1) {
-    lines[0] = { ...lines[0], cutInEnd: frame.cutIn.end, role: 'heading' };
+    return true;
   }
-  return lines;
+}
+
+export function breakLines(paragraph: Paragraph, metrics: TextMetrics): Line[] {
+  const breaker = new LineBreaker(paragraph, metrics);
+  let hasMoreLines = true;
+  while (hasMoreLines) {
+    hasMoreLines = breaker.addLine();
+  }
+  return breaker.lines;
 }

@@ -1,12 +1,7 @@
 import type { TextRange } from '../document/types';
-import type { Line } from './breakLines';
-import { LENGTH_TOLERANCE } from './lengths';
+import type { Line } from './LineBreaker';
 import type { Direction, LineReader } from './LineReader';
-
-/** The text between two forced page breaks. */
-export interface Section extends TextRange {
-  reader: LineReader;
-}
+import { getMaxBlankLineCount, getMaxPageWidth } from './lineWidth';
 
 interface PageCandidate {
   /** In the order visited. The last is a line of text that does not fit, unless isComplete. */
@@ -17,19 +12,26 @@ interface PageCandidate {
 }
 
 /** A page takes at least one line of text, so no page is blank and pagination terminates. */
-async function collectLines(section: Section, offset: number, direction: Direction) {
+async function collectLines(
+  reader: LineReader,
+  section: TextRange,
+  { offset, direction }: { offset: number; direction: Direction },
+) {
   const candidate: PageCandidate = { lines: [], fittingCount: 0, isComplete: true };
   const { lines } = candidate;
   let totalWidth = 0;
+  let blankLineCount = 0;
   let hasText = false;
-  await section.reader.visitLines(offset, direction, line => {
+  await reader.visitLines(offset, direction, line => {
     if (line.start < section.start || line.start >= section.end) {
       return false;
     }
     lines.push(line);
-    totalWidth += line.width;
+    const { metrics } = line.measured;
+    blankLineCount = line.isBlank ? blankLineCount + 1 : 0;
+    totalWidth += blankLineCount > getMaxBlankLineCount(metrics) ? 0 : line.width;
     const usedWidth = totalWidth - (direction > 0 ? lines[0] : line).leadingGap;
-    if (!hasText || usedWidth <= line.measured.metrics.blockWidth + LENGTH_TOLERANCE) {
+    if (!hasText || usedWidth <= getMaxPageWidth(metrics)) {
       candidate.fittingCount = lines.length;
     } else if (!line.isBlank) {
       candidate.isComplete = false;
@@ -42,13 +44,23 @@ async function collectLines(section: Section, offset: number, direction: Directi
 
 /** A heading stays with the text after it, and a caption with the figure before it. */
 function canStartPage(lines: Line[], index: number): boolean {
-  const previousText = lines.slice(0, index).filter(line => !line.isBlank);
-  return previousText.at(-1)?.role !== 'heading' && lines[index].role !== 'caption';
+  let previousIndex = index - 1;
+  while (lines[previousIndex]?.isBlank) {
+    previousIndex--;
+  }
+  return lines[previousIndex]?.role !== 'heading' && lines[index].role !== 'caption';
 }
 
 /** Returns the end of the page that starts at start. */
-export async function cutPageForward(section: Section, start: number): Promise<number> {
-  const { lines, fittingCount, isComplete } = await collectLines(section, start, 1);
+export async function findPageEnd(
+  reader: LineReader,
+  section: TextRange,
+  start: number,
+): Promise<number> {
+  const { lines, fittingCount, isComplete } = await collectLines(reader, section, {
+    offset: start,
+    direction: 1,
+  });
   if (isComplete) {
     return section.end;
   }
@@ -62,8 +74,15 @@ export async function cutPageForward(section: Section, start: number): Promise<n
 }
 
 /** Returns the start of the page that ends at end. */
-export async function cutPageBackward(section: Section, end: number): Promise<number> {
-  const { lines, fittingCount, isComplete } = await collectLines(section, end - 1, -1);
+export async function findPageStart(
+  reader: LineReader,
+  section: TextRange,
+  end: number,
+): Promise<number> {
+  const { lines, fittingCount, isComplete } = await collectLines(reader, section, {
+    offset: end - 1,
+    direction: -1,
+  });
   if (isComplete) {
     return section.start;
   }
@@ -82,8 +101,15 @@ export async function cutPageBackward(section: Section, end: number): Promise<nu
  * Returns the start of the page to show for anchorOffset: its own line, unless the page also holds
  * that line when it starts with the section, or with the heading or figure that the line follows.
  */
-export async function findAnchorPageStart(section: Section, anchorOffset: number): Promise<number> {
-  const { lines, isComplete } = await collectLines(section, anchorOffset, -1);
+export async function findAnchorPageStart(
+  reader: LineReader,
+  section: TextRange,
+  anchorOffset: number,
+): Promise<number> {
+  const { lines, isComplete } = await collectLines(reader, section, {
+    offset: anchorOffset,
+    direction: -1,
+  });
   lines.reverse();
   let index = lines.length - 1;
   while (index > 0 && !canStartPage(lines, index)) {
@@ -91,7 +117,7 @@ export async function findAnchorPageStart(section: Section, anchorOffset: number
   }
   const anchorLineStart = lines[lines.length - 1].start;
   for (const start of isComplete ? [section.start, lines[index].start] : [lines[index].start]) {
-    if (start === anchorLineStart || (await cutPageForward(section, start)) > anchorOffset) {
+    if (start === anchorLineStart || (await findPageEnd(reader, section, start)) > anchorOffset) {
       return start;
     }
   }
