@@ -1,5 +1,10 @@
+import type { TextRange } from '../document/types';
+
 /** How many of the most recent kana are aligned. */
 const TRANSCRIPT_TAIL_LENGTH = 48;
+
+/** The most kana of the text that the tail is aligned with, allowing for some that were skipped. */
+const MAX_MATCH_LENGTH = 64;
 
 const BACKWARD_RANGE = 150;
 const FORWARD_RANGE = 700;
@@ -42,34 +47,73 @@ function computeRow(previousRow: Int8Array, textCodes: number[], code: number): 
   return row;
 }
 
+/** Returns each occurrence, within range, of ANCHOR_LENGTH kana from near the end of tail. */
+function listCandidates(text: string, range: TextRange, tail: string): Alignment[] {
+  const windowText = text.slice(range.start, range.end);
+  const maxUnmatchedLength = Math.min(MAX_UNMATCHED_TAIL_LENGTH, tail.length - ANCHOR_LENGTH);
+  const candidates: Alignment[] = [];
+  for (let unmatchedLength = 0; unmatchedLength <= maxUnmatchedLength; unmatchedLength++) {
+    const anchor = tail.slice(0, tail.length - unmatchedLength).slice(-ANCHOR_LENGTH);
+    let index = windowText.indexOf(anchor);
+    for (; index >= 0; index = windowText.indexOf(anchor, index + 1)) {
+      candidates.push({ endIndex: range.start + index + ANCHOR_LENGTH, unmatchedLength });
+    }
+  }
+  return candidates.sort((left, right) => left.endIndex - right.endIndex);
+}
+
+/** Groups sorted candidates whose matches can overlap, so that they share one matrix. */
+function groupCandidates(candidates: Alignment[]): Alignment[][] {
+  const groups: Alignment[][] = [];
+  let previousEndIndex = -Infinity;
+  for (const candidate of candidates) {
+    if (candidate.endIndex - previousEndIndex > MAX_MATCH_LENGTH) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(candidate);
+    previousEndIndex = candidate.endIndex;
+  }
+  return groups;
+}
+
+/** Returns the score of the best local alignment that ends at each candidate of a group. */
+function scoreCandidates(text: string, tail: string, group: Alignment[]): number[] {
+  const start = Math.max(0, group[0].endIndex - MAX_MATCH_LENGTH);
+  const textCodes = text
+    .slice(start, group[group.length - 1].endIndex)
+    .split('')
+    .map(kana => kana.charCodeAt(0));
+  const rows: Int8Array[] = [new Int8Array(textCodes.length + 1)];
+  for (let index = 0; index < tail.length; index++) {
+    rows.push(computeRow(rows[index], textCodes, tail.charCodeAt(index)));
+  }
+  return group.map(
+    ({ endIndex, unmatchedLength }) => rows[tail.length - unmatchedLength][endIndex - start],
+  );
+}
+
 /** Finds where the end of a transcript lies in a text, both in kana; null without clear evidence. */
 export function alignTranscript(
   text: string,
   transcript: string,
   currentIndex: number,
 ): Alignment | null {
-  const windowStart = Math.max(0, currentIndex - BACKWARD_RANGE);
-  const windowText = text.slice(windowStart, currentIndex + FORWARD_RANGE);
-  const textCodes = Array.from(windowText, kana => kana.charCodeAt(0));
   const tail = transcript.slice(-TRANSCRIPT_TAIL_LENGTH);
-  let row: Int8Array = new Int8Array(textCodes.length + 1);
-  let best: Alignment | null = null;
+  const range = {
+    start: Math.max(0, currentIndex - BACKWARD_RANGE),
+    end: currentIndex + FORWARD_RANGE,
+  };
+  let bestAlignment: Alignment | null = null;
   let bestScore = MIN_SCORE - 1;
-  for (let length = 1; length <= tail.length; length++) {
-    row = computeRow(row, textCodes, tail.charCodeAt(length - 1));
-    const unmatchedLength = tail.length - length;
-    if (length < ANCHOR_LENGTH || unmatchedLength > MAX_UNMATCHED_TAIL_LENGTH) {
-      continue;
-    }
-    const anchor = tail.slice(length - ANCHOR_LENGTH, length);
-    for (let at = windowText.indexOf(anchor); at >= 0; at = windowText.indexOf(anchor, at + 1)) {
-      const endIndex = windowStart + at + ANCHOR_LENGTH;
-      const score = row[at + ANCHOR_LENGTH] - getPenalty(Math.abs(endIndex - currentIndex));
+  for (const group of groupCandidates(listCandidates(text, range, tail))) {
+    const matchScores = scoreCandidates(text, tail, group);
+    for (const [index, candidate] of group.entries()) {
+      const score = matchScores[index] - getPenalty(Math.abs(candidate.endIndex - currentIndex));
       if (score > bestScore) {
         bestScore = score;
-        best = { endIndex, unmatchedLength };
+        bestAlignment = candidate;
       }
     }
   }
-  return best;
+  return bestAlignment;
 }
