@@ -1,10 +1,10 @@
+import { shiftRange } from '../document/ranges';
 import type { TextRange } from '../document/types';
 import { getPronunciationKey } from '../japanese/historicalKana';
 import {
   createAnalysisText,
   detectProseStyle,
   isSeparatorAt,
-  shiftRange,
   slicePassage,
   type AnalysisText,
 } from './analysisText';
