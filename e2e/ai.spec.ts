@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { FACETS } from '../src/lib/ai/types';
 import {
+  breakInference,
   explainFacet,
   getAddedReadings,
   getAnswer,
@@ -105,6 +106,15 @@ test('opening the tab spends nothing', async ({ page }) => {
   await openReader(page);
   await openAiTab(page, '下人');
   await expect(page.getByRole('button', { name: 'Explain the meaning here' })).toBeVisible();
+  await expectRemainingCount(page, 5);
+});
+
+test('a failed answer offers a retry and spends nothing', async ({ page }) => {
+  await openReader(page);
+  await openAiTab(page, '主人');
+  await breakInference(page);
+  await pressButton(page, 'Meaning');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await expectRemainingCount(page, 5);
 });
 

@@ -1,8 +1,16 @@
 import { aiStrings } from '../../src/i18n/ai';
+import { commonStrings } from '../../src/i18n/common';
 import { FACETS } from '../../src/lib/ai/types';
-import { explainFacet, getAddedReadings, openAiTab, startAssist } from '../support/ai';
+import {
+  breakInference,
+  explainFacet,
+  getAddedReadings,
+  openAiTab,
+  startAssist,
+} from '../support/ai';
 import { pressButton } from '../support/app';
-import { openSampleWork, openToolbar, openToolbarSheet, turnPages } from '../support/reader';
+import { downloadWork } from '../support/discover';
+import { closeSheet, openSampleWork, openToolbar, openToolbarSheet } from '../support/reader';
 import type { Scene } from './scene';
 
 export const scenes: Scene[] = [
@@ -26,11 +34,20 @@ export const scenes: Scene[] = [
     name: 'ai-examples',
     launchOptions: { plan: 'lifetime' },
     async run({ page, language, capture }) {
-      await openSampleWork(page, '岬の郵便局', language);
-      await turnPages(page, 2);
-      await openAiTab(page, '地図');
+      await downloadWork(page, '岬の郵便局', language);
+      await pressButton(page, commonStrings[language].back);
+      await openSampleWork(page, '雨やどりの門', language);
+      await openAiTab(page, '下人');
+      await explainFacet(page, 'examples', language);
+      await capture('ai-examples-archive');
+      await closeSheet(page, language);
+      await openAiTab(page, '古い');
       await explainFacet(page, 'examples', language);
       await capture('ai-examples');
+      await breakInference(page);
+      await pressButton(page, aiStrings[language].facets.synonyms);
+      await page.getByText(aiStrings[language].failed).waitFor();
+      await capture('ai-failure');
     },
   },
   {

@@ -6,6 +6,9 @@ import { pressButton, selectTab } from './app';
 import { closeSheet, getCurrentSlide, openToolbar } from './reader';
 import { lookUpText } from './words';
 
+/** The preview's ONNX runtime, a global of the page. */
+declare const ort: { InferenceSession: { prototype: { run(): Promise<unknown> } } };
+
 /** Five different words on the first page of 雨やどりの門. */
 const FIRST_PAGE_WORDS = ['下人', '夕方', '屋根', '主人', '老婆'];
 
@@ -38,4 +41,11 @@ export async function spendDailyExplanations(page: Page, language: Language = 'e
 export async function startAssist(page: Page, language: Language = 'en'): Promise<void> {
   await openToolbar(page);
   await pressButton(page, aiStrings[language].assist.title);
+}
+
+/** Makes every later inference reject, as a runtime that has run out of memory does. */
+export async function breakInference(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    ort.InferenceSession.prototype.run = () => Promise.reject(new Error('Out of memory'));
+  });
 }

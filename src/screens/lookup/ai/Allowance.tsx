@@ -12,7 +12,7 @@ export function Allowance() {
   const today = useToday();
   const count = useAppSelector(state => selectRemainingExplanationCount(state, today));
   return (
-    <View className="flex-row items-center gap-1.5 px-gutter pt-2">
+    <View className="flex-row items-center gap-1.5 border-t border-divider px-gutter pt-2">
       <LineIcon name="phone" size="small" color="foregroundSubtle" />
       <Typography aria-live="polite" variant="caption" color="foregroundSubtle" className="flex-1">
         {count === null ? onDevice : `${onDevice} · ${remainingExplanations(count)}`}

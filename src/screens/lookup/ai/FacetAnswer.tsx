@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useLanguage, useStrings } from '../../../hooks/useStrings';
 import { aiStrings } from '../../../i18n/ai';
-import type { Facet } from '../../../lib/ai/types';
+import type { Answer, Facet } from '../../../lib/ai/types';
 import { requestExplanation } from '../../../store/aiExplanationThunks';
 import { useReader } from '../../reader/ReaderContext';
 import type { Lookup } from '../useLookup';
@@ -19,6 +19,10 @@ interface FacetAnswerProps {
   lookup: Lookup;
   facet: Facet;
   remainingCount: number | null;
+}
+
+function summarizeAnswer({ sections: [{ title, items }] }: Answer): string {
+  return 'text' in items[0] ? `${title}: ${items[0].text}` : title;
 }
 
 /** Requests the explanation when it mounts. */
@@ -50,8 +54,7 @@ export function FacetAnswer({
     }
   }, [hasLimitEnded, reload]);
 
-  const firstTitle = answer?.sections[0].title;
-  useEffect(() => (firstTitle ? scheduleAnnouncement(firstTitle) : undefined), [firstTitle]);
+  useEffect(() => (answer ? scheduleAnnouncement(summarizeAnswer(answer)) : undefined), [answer]);
 
   if (isLoading) {
     return <SkeletonRows rowCount={1} />;
