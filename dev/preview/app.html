@@ -33,6 +33,11 @@
       scrollbar-width: none;
     }
 
+    /* A covered screen keeps its layout, as on a phone. At zero height, a list would mount every row. */
+    #root [aria-hidden='true'][style*='display: none'] {
+      display: flex !important;
+      visibility: hidden;
+    }
     /* A phone's safe areas, set on the element that the safe-area library measures. */
     body > div[style*='safe-area-inset'] {
       padding: 20px 0 0 !important;
