@@ -1,6 +1,7 @@
 import { getColumnText, getColumnX, groupColumns, type Column } from './groupColumns';
 import { getMedianByArea, getPitch, type OcrBox } from './ocrBoxes';
 import { getColumnRubies, separateRuby, type ColumnRuby } from './ocrRuby';
+import { splitTiers } from './splitTiers';
 
 export interface OcrLine {
   text: string;
@@ -72,9 +73,7 @@ function readHeadnotes(boxes: OcrBox[], bodyWidth: number): { text: string; x: n
   return notes.filter(note => note.text.length >= MIN_HEADNOTE_LENGTH);
 }
 
-/** Returns a frame's printed lines in reading order, without its top and bottom margins. */
-export function readFrame(frameBoxes: OcrBox[]): OcrLine[] {
-  const boxes = frameBoxes.filter(box => !isHorizontal(box));
+function readTier(boxes: OcrBox[]): OcrLine[] {
   const bodyWidth = getMedianByArea(boxes, box => box.width);
   const { textBoxes, rubyBoxes } = separateRuby(boxes, bodyWidth);
   const pitch = getMedianByArea(textBoxes, getPitch);
@@ -110,4 +109,9 @@ export function readFrame(frameBoxes: OcrBox[]): OcrLine[] {
     lines[index < 0 ? lines.length - 1 : index].headnotes.push(text);
   }
   return lines;
+}
+
+/** Returns a frame's printed lines in reading order, without its top and bottom margins. */
+export function readFrame(boxes: OcrBox[]): OcrLine[] {
+  return splitTiers(boxes.filter(box => !isHorizontal(box))).flatMap(readTier);
 }
