@@ -1,3 +1,4 @@
+import { normalizeCharacters } from '../aozora/normalizeCharacters';
 import { findFloorIndex } from '../collections/findFloorIndex';
 import { getReadings, joinParagraphs } from '../document/documentText';
 import { hasOverlap } from '../document/ranges';
@@ -13,6 +14,7 @@ export const MAX_MATCH_COUNT = 500;
 const LEADING_CONTEXT_LENGTH = 12;
 const TRAILING_CONTEXT_LENGTH = 36;
 const FULL_WIDTH_PATTERN = /[！-～]+/g;
+const ACCENTED_LATIN_PATTERN = /[\u00C0-\u024F]/g;
 
 /** The range is in the base text, also when a reading matched. */
 export interface SearchMatch extends TextRange {
@@ -26,16 +28,16 @@ interface ReadingSpan extends TextRange {
   base: TextRange;
 }
 
-/** Folds width, case, old kanji and kana variants. The result has the length of text. */
+/** Folds width, case, accents, old kanji and kana variants. The result has the length of text. */
 function foldText(text: string): string {
-  const narrowText = text.replace(FULL_WIDTH_PATTERN, run => run.normalize('NFKC'));
+  const narrowText = text
+    .replace(FULL_WIDTH_PATTERN, run => run.normalize('NFKC'))
+    .replace(ACCENTED_LATIN_PATTERN, letter => letter.normalize('NFD')[0]);
   return foldKana(modernizeKanji(narrowText.replace(/[A-Z]+/g, run => run.toLowerCase())));
 }
 
 function createQueryPattern(query: string): RegExp | null {
-  // NFKC is limited to half-width kana, because it would turn … into three full stops.
-  const terms = query
-    .replace(/[｡-ﾟ]+/g, run => run.normalize('NFKC'))
+  const terms = normalizeCharacters(query)
     .split(/\s+/)
     .filter(term => term !== '')
     .map(term => foldKana(createTermPattern(foldText(term), { isPrefix: false })));

@@ -26,6 +26,10 @@ test.each([
   ['historical kana', '待つてゐた', '待っていた', '待つてゐた'],
   ['Latin of another width and case', 'ＰＡＲＩＳの朝', 'paris', 'ＰＡＲＩＳ'],
   ['a query with stray spaces', '古い門の下', ' 古い　門 ', '古い門'],
+  ['a wave dash typed as a full-width tilde', '三〜四日', '三\uFF5E四', '三〜四'],
+  ['a dash typed as an em dash', '門――その下', '門\u2014\u2014', '門――'],
+  ['romaji with a macron', '躊躇《ちゅうちょ》した', 'chūcho', '躊躇'],
+  ['an accented letter typed without its accent', "〔cafe'〕の窓", 'cafe', 'café'],
   ['an ellipsis', 'そして……', '……', '……'],
   ['a surrogate pair', '子を𠮟る', '𠮟る', '𠮟る'],
 ])('finds %s', async (_name, markup, query, expected) => {

@@ -9,6 +9,8 @@ describe('parseReadingInput', () => {
     ['onna', 'おんな'],
     ['kin’en', 'きんえん'],
     ['shimbunn', 'しんぶん'],
+    ['Gakkō', 'がっこう'],
+    ['kûki', 'くうき'],
     ['ko-hi-', 'こーひー'],
     ['ｇａｋｋｏｕ', 'がっこう'],
   ])('reads %s as %s', (input, expected) => expect(parseReadingInput(input)).toBe(expected));
