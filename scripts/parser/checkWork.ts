@@ -1,5 +1,9 @@
 import { parseWork } from '../../src/lib/aozora/parseWork';
-import { getAnnotations, getParagraphEnd } from '../../src/lib/document/documentText';
+import {
+  getAnnotations,
+  getParagraphEnd,
+  joinParagraphs,
+} from '../../src/lib/document/documentText';
 import type { Paragraph, WorkDocument } from '../../src/lib/document/types';
 
 // These patterns repeat none of the parser's code, so that they can find its faults.
@@ -69,8 +73,9 @@ export function checkWork(fileText: string) {
   const document = parseWork(fileText);
   const source = removeLegend(fileText.replace(/\r\n?/g, '\n'));
   const lostText = findLostText(source, document);
-  const unresolvedGaiji = getAnnotations(document.paragraphs, 'gaijiDescription').filter(gaiji =>
-    gaiji.text.match(GAIJI_CODE_PATTERN),
+  const text = joinParagraphs(document.paragraphs);
+  const unresolvedGaiji = getAnnotations(document.paragraphs, 'gaijiDescription').filter(
+    gaiji => text[gaiji.start] === '※' && gaiji.text.match(GAIJI_CODE_PATTERN),
   );
   return {
     annotationCount: source.split('［＃').length - 1,

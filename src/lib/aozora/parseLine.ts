@@ -1,5 +1,6 @@
 import { FIGURE_PLACEHOLDER } from '../document/documentText';
 import type { AnnotationStyle, Paragraph, ParagraphStyle } from '../document/types';
+import { isMissingIdeograph } from '../typesetting/fonts';
 import { ParagraphBuilder } from './ParagraphBuilder';
 import { parseAnnotation, parseFigure, type Command } from './parseAnnotation';
 import { getNoteText, getPlainText } from './plainText';
@@ -81,13 +82,13 @@ class LineParser {
   private parseGaiji(description: string): void {
     const character = resolveGaiji(description);
     const figureCommands = character === null ? parseFigure(description) : null;
-    if (character !== null) {
+    if (character !== null && !isMissingIdeograph(character)) {
       this.builder.appendText(character);
     } else if (figureCommands) {
       this.runCommands(figureCommands, description);
     } else {
       const text = getNoteText(description);
-      this.appendPlaceholder(GAIJI_PLACEHOLDER, { kind: 'gaijiDescription', text });
+      this.appendPlaceholder(character ?? GAIJI_PLACEHOLDER, { kind: 'gaijiDescription', text });
     }
   }
 

@@ -48,7 +48,7 @@ export type AnnotationStyle =
   | { kind: 'figure'; fileName: string; description: string; width?: number; height?: number }
   /** Not printed; the user can open it. The range may be empty. */
   | { kind: 'editorialNote'; text: string }
-  /** Covers the ※ that replaces a character with no code point. */
+  /** Covers the ※ for a character with no code point, or a character that no bundled font has. */
   | { kind: 'gaijiDescription'; text: string };
 
 /** Offsets are absolute, and the range lies within one paragraph. */

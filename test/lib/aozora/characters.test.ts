@@ -26,6 +26,13 @@ describe('gaiji', () => {
     ]);
   });
 
+  test('that no bundled font has keeps both its character and its description', () => {
+    const description = '「口＋愛」、U+210E4、12-3';
+    expect(describeMarkup(`※［＃${description}］`).annotations).toEqual([
+      { base: '\u{210E4}', kind: 'gaijiDescription', text: description },
+    ]);
+  });
+
   test('does not take the code of a nested gaiji', () => {
     expect(
       describeMarkup('※［＃「山＋※［＃「木＋解」、第3水準1-86-22］」、49-15］').annotations,
