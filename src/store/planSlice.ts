@@ -29,20 +29,30 @@ export function readStoredEntitlement(keyValueStore: KeyValueStore): Entitlement
   });
 }
 
-function applyEntitlement(reported: Entitlement): AppThunk<Promise<void>> {
+/** Responses can arrive out of order, and an old one must not undo a purchase. */
+const requestNumbers = { lastStarted: 0, lastApplied: 0 };
+
+/** Does nothing if the response to a later request has been applied. */
+function applyEntitlement(reported: Entitlement, requestNumber: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, keyValueStore }) => {
+    if (requestNumber < requestNumbers.lastApplied) {
+      return;
+    }
+    requestNumbers.lastApplied = requestNumber;
     const entitlement = mergeEntitlement(selectEntitlement(getState()), reported, clock.getTime());
     dispatch(planSlice.actions.setEntitlement(entitlement));
-    await dispatch(
-      attemptSave(() => keyValueStore.setString(STORAGE_KEY, JSON.stringify(entitlement))),
-    );
+    const json = JSON.stringify(entitlement);
+    if (json !== keyValueStore.getString(STORAGE_KEY)) {
+      await dispatch(attemptSave(() => keyValueStore.setString(STORAGE_KEY, json)));
+    }
   };
 }
 
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { billing }) => {
+    const requestNumber = ++requestNumbers.lastStarted;
     try {
-      await dispatch(applyEntitlement(await billing.getEntitlement()));
+      await dispatch(applyEntitlement(await billing.getEntitlement(), requestNumber));
     } catch {
       // A store error or no network keeps the last known entitlement.
     }
@@ -67,7 +77,8 @@ export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
   return async (dispatch, _getState, { billing }) => {
     try {
       const entitlement = await billing.restorePurchases();
-      await dispatch(applyEntitlement(entitlement));
+      // Numbered on arrival, because a refresh can run while the user signs in.
+      await dispatch(applyEntitlement(entitlement, ++requestNumbers.lastStarted));
       return hasProAccess(entitlement) ? 'restored' : 'nothingToRestore';
     } catch {
       return 'failed';

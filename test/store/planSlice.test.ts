@@ -1,3 +1,5 @@
+import { FREE_ENTITLEMENT } from '../../src/lib/plan/planRules';
+import type { Entitlement } from '../../src/lib/plan/types';
 import {
   purchaseProduct,
   refreshEntitlement,
@@ -84,4 +86,23 @@ test('a purchase that a kill kept from being stored is found at the next launch'
   await services.billing.purchaseProduct('lifetime');
   const { getState } = await createTestApp({ storage });
   expect(selectIsPro(getState())).toBe(true);
+});
+
+test('a slow response from before a purchase does not end Pro', async () => {
+  const { dispatch, getState, services } = await createTestApp();
+  let respond: (entitlement: Entitlement) => void = () => undefined;
+  jest
+    .spyOn(services.billing, 'getEntitlement')
+    .mockReturnValueOnce(new Promise(resolve => (respond = resolve)));
+  const slowRefresh = dispatch(refreshEntitlement());
+  await dispatch(purchaseProduct('lifetime'));
+  respond(FREE_ENTITLEMENT);
+  await slowRefresh;
+  expect(selectIsPro(getState())).toBe(true);
+});
+
+test('an unchanged entitlement does not report a full disk', async () => {
+  const { storage } = await createTestApp();
+  const { getState } = await createTestApp({ storage, settings: { storage: 'full' } });
+  expect(selectSaveFailure(getState())).toBeNull();
 });
