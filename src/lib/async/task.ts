@@ -1,3 +1,5 @@
+import { createSliceTimer } from './createSliceTimer';
+
 /** Synchronous work that can be suspended at each yield, which reports the completed fraction. */
 export type Task<Result> = Generator<number, Result, void>;
 
@@ -30,14 +32,14 @@ export async function runTaskInSlices<Result>(
   { onProgress, signal }: TaskOptions,
 ): Promise<Result> {
   throwIfAborted(signal);
-  let sliceStartTime = Date.now();
+  const waitIfSliceEnded = createSliceTimer(SLICE_DURATION_MS);
   let step = task.next();
   while (!step.done) {
-    if (Math.abs(Date.now() - sliceStartTime) >= SLICE_DURATION_MS) {
+    const nextSlice = waitIfSliceEnded();
+    if (nextSlice) {
       onProgress?.(step.value);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await nextSlice;
       throwIfAborted(signal);
-      sliceStartTime = Date.now();
     }
     step = task.next();
   }

@@ -1,3 +1,4 @@
+import { LruCache } from '../collections/LruCache';
 import { CorruptWorkError } from './CorruptWorkError';
 import { getParagraphEnd } from './documentText';
 import {
@@ -57,8 +58,7 @@ function isValidChunk(paragraphs: Paragraph[], index: WorkIndex, chunkIndex: num
 export async function openFileWork(files: WorkFiles, workId: string): Promise<StoredWork> {
   const directory = getWorkDirectory(WORKS_DIRECTORY, workId);
   const { index, figureNames } = await readJson(files, getManifestPath(directory), isValidManifest);
-  // A Map iterates in insertion order, so its first key is the least recently used.
-  const cachedChunks = new Map<number, Promise<Paragraph[]>>();
+  const cachedChunks = new LruCache<number, Promise<Paragraph[]>>(CACHED_CHUNK_COUNT);
 
   const loadChunk = (chunkIndex: number) =>
     readJson<Paragraph[]>(files, getChunkPath(directory, chunkIndex), paragraphs =>
@@ -72,12 +72,7 @@ export async function openFileWork(files: WorkFiles, workId: string): Promise<St
     index,
     readChunk(chunkIndex) {
       const chunk = cachedChunks.get(chunkIndex) ?? loadChunk(chunkIndex);
-      cachedChunks.delete(chunkIndex);
       cachedChunks.set(chunkIndex, chunk);
-      if (cachedChunks.size > CACHED_CHUNK_COUNT) {
-        const [oldestIndex] = cachedChunks.keys();
-        cachedChunks.delete(oldestIndex);
-      }
       return chunk;
     },
     async getFigureUri(fileName) {

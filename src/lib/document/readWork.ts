@@ -1,17 +1,15 @@
 import { findFloorIndex } from '../collections/findFloorIndex';
+import { clamp } from '../math/clamp';
 import { getParagraphEnd, joinParagraphs } from './documentText';
 import type { Paragraph, StoredWork, TextRange, WorkIndex } from './types';
 
 export function clampOffset(index: WorkIndex, offset: number): number {
-  return Math.min(Math.max(offset, 0), index.textEnd);
+  return clamp(offset, 0, index.textEnd);
 }
 
 /** An offset outside the text gives the first or last chunk. */
 export function findChunkIndex({ chunkOffsets }: WorkIndex, offset: number): number {
-  return Math.max(
-    0,
-    findFloorIndex(chunkOffsets, offset, start => start),
-  );
+  return findFloorIndex(chunkOffsets, offset, start => start);
 }
 
 /** Visits the paragraph that holds fromOffset and each later one, until visit returns false. */

@@ -3,6 +3,7 @@ import { hasOverlap, mergeRanges } from '../document/ranges';
 import type { Paragraph, TextRange } from '../document/types';
 import { expandRepeatMarks } from '../japanese/repeatMarks';
 import { splitSentences } from '../japanese/sentences';
+import { clamp } from '../math/clamp';
 import type { Page } from '../typesetting/types';
 import { removeFigures } from './excerpts';
 
@@ -23,7 +24,7 @@ export interface AccessibleText extends TextRange {
  * Both pages compute the same index, so nothing is skipped or repeated.
  */
 function findSpokenBoundary({ start, text }: Paragraph, pageBoundary: number): number {
-  const index = Math.min(Math.max(pageBoundary - start, 0), text.length);
+  const index = clamp(pageBoundary - start, 0, text.length);
   if (index === 0) {
     return 0;
   }

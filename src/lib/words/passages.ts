@@ -4,6 +4,7 @@ import { getReadings, joinParagraphs } from '../document/documentText';
 import { mergeRanges, shiftRange } from '../document/ranges';
 import type { Paragraph, TextRange } from '../document/types';
 import { findSentence } from '../japanese/sentences';
+import { clamp } from '../math/clamp';
 import { formatExcerpt } from '../reader/excerpts';
 import type { Page } from '../typesetting/types';
 
@@ -40,7 +41,7 @@ export function createPagePassage(page: Pick<Page, 'start' | 'end' | 'paragraphs
 /** Returns the part of sentence, maxLength long, that has word nearest to its centre. */
 function centerWindow(sentence: TextRange, word: TextRange, maxLength: number): TextRange {
   const centeredStart = Math.floor((word.start + word.end - maxLength) / 2);
-  const start = Math.max(sentence.start, Math.min(centeredStart, sentence.end - maxLength));
+  const start = clamp(centeredStart, sentence.start, sentence.end - maxLength);
   return mergeRanges({ start, end: start + maxLength }, word);
 }
 

@@ -1,0 +1,4 @@
+/** If min exceeds max, min is returned. */
+export function clamp(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(value, max));
+}
