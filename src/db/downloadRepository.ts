@@ -1,8 +1,8 @@
-import { resolveAnchors } from '../lib/document/anchor';
 import { getWorkDirectory, WORKS_DIRECTORY } from '../lib/document/storedFormat';
-import type { Anchor, StoredWork } from '../lib/document/types';
+import type { StoredWork } from '../lib/document/types';
 import type { Download, DownloadFailure } from '../lib/import/types';
 import type { Database, SqlStatement } from '../services/Database';
+import { createAnchorUpdates } from './anchorRepository';
 import type { UserDatabase } from './userDatabase';
 
 interface DownloadRow {
@@ -13,14 +13,6 @@ interface DownloadRow {
   charCount: number;
   parsedAt: number;
 }
-
-/** Every table that stores an offset into a work, beside a snippet column. */
-const ANCHOR_TABLES = [
-  { name: 'reading_states', keyColumn: 'work_id', offsetColumn: 'position' },
-  { name: 'bookmarks', keyColumn: 'id', offsetColumn: 'position' },
-  { name: 'occurrences', keyColumn: 'id', offsetColumn: 'position' },
-  { name: 'highlights', keyColumn: 'id', offsetColumn: 'start_offset', endColumn: 'end_offset' },
-];
 
 /** A row that is still downloading was interrupted by a kill, so it is read as failed. */
 export async function listDownloads(database: Database): Promise<[workId: string, Download][]> {
@@ -59,30 +51,6 @@ export function saveDownload(
   download: Download,
 ): Promise<void> {
   return database.executeTransaction([createSaveStatement(workId, download)]);
-}
-
-async function createAnchorUpdates(database: Database, workId: string, work: StoredWork) {
-  const statements: SqlStatement[] = [];
-  for (const { name, keyColumn, offsetColumn, endColumn } of ANCHOR_TABLES) {
-    const rows = await database.selectRows<Anchor & { rowKey: string }>(
-      `SELECT ${keyColumn} AS rowKey, ${offsetColumn} AS "offset", snippet FROM ${name} WHERE work_id = ?`,
-      [workId],
-    );
-    const offsets = await resolveAnchors(work, rows);
-    rows.forEach(({ rowKey, offset }, index) => {
-      const shift = offsets[index] - offset;
-      if (shift === 0) {
-        return;
-      }
-      for (const column of endColumn ? [offsetColumn, endColumn] : [offsetColumn]) {
-        statements.push([
-          `UPDATE ${name} SET ${column} = MIN(${column} + ?, ${work.index.textEnd}) WHERE ${keyColumn} = ?`,
-          [shift, rowKey],
-        ]);
-      }
-    });
-  }
-  return statements;
 }
 
 /** Saves the download and, in the same transaction, moves stored positions to the new text. */

@@ -12,9 +12,10 @@ import type { StoredWork } from '../lib/document/types';
 import { importWork } from '../lib/import/importWork';
 import type { Download, DownloadFailure } from '../lib/import/types';
 import { StorageFullError } from '../services/StorageFullError';
+import type { AppServices } from './appServices';
 import type { AppThunk } from './createStore';
 import { NO_DOWNLOAD, selectDownload, setDownload, setDownloads } from './downloadsSlice';
-import { loadReadingStates } from './librarySlice';
+import { reloadPosition } from './librarySlice';
 import { attemptSave } from './saveFailureSlice';
 
 /** The part of the progress bar that the transfer fills; the import fills the rest. */
@@ -82,7 +83,7 @@ function transferAndStore(workId: string, signal: AbortSignal): AppThunk<Promise
     const download: Download = { status: 'ready', byteCount, charCount, parsedAt: clock.getTime() };
     const work = await openFileWork(fileStore, workId);
     await completeDownload(userDatabase, { workId, download, work });
-    await dispatch(loadReadingStates());
+    await dispatch(reloadPosition(workId));
     return download;
   };
 }
@@ -115,18 +116,29 @@ export function downloadWork(workId: string): AppThunk<Promise<boolean>> {
   };
 }
 
+/** The row goes first, so that a kill leaves no work with missing files. */
+async function removeRowAndFiles({ fileStore, userDatabase }: AppServices, workId: string) {
+  try {
+    await saveDownload(userDatabase, workId, NO_DOWNLOAD);
+    await removeStoredWork(fileStore, workId).catch(ignoreError);
+  } catch (error) {
+    if (!(error instanceof StorageFullError)) {
+      throw error;
+    }
+    // Even a DELETE needs space for SQLite's journal. A row without files reads as no download.
+    await removeStoredWork(fileStore, workId);
+    await saveDownload(userDatabase, workId, NO_DOWNLOAD).catch(ignoreError);
+  }
+}
+
 /** Keeps the work's position, marks and words. Resolves with whether the work was deleted. */
 export function deleteDownload(workId: string): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, { downloadJobs, fileStore, userDatabase }) => {
+  return (dispatch, getState, services) => {
     const download = selectDownload(getState(), workId);
     dispatch(setDownload({ workId, download: NO_DOWNLOAD }));
-    return downloadJobs.startDeletion(workId, async () => {
-      const isDeleted = await dispatch(
-        attemptSave(() => saveDownload(userDatabase, workId, NO_DOWNLOAD)),
-      );
-      if (isDeleted) {
-        await removeStoredWork(fileStore, workId).catch(ignoreError);
-      } else if (download.status === 'ready') {
+    return services.downloadJobs.startDeletion(workId, async () => {
+      const isDeleted = await dispatch(attemptSave(() => removeRowAndFiles(services, workId)));
+      if (!isDeleted && download.status === 'ready') {
         dispatch(setDownload({ workId, download }));
       }
       return isDeleted;

@@ -4,7 +4,7 @@ import type { StoredWork, TextRange } from '../lib/document/types';
 import { createHighlight } from '../lib/reader/highlights';
 import { HIGHLIGHT_COLORS, type Highlight, type HighlightColor } from '../lib/reading/types';
 import type { AppThunk } from './createStore';
-import { attemptSave } from './saveFailureSlice';
+import { attemptSave, attemptUpdate } from './saveFailureSlice';
 
 interface HighlightRequest {
   workId: string;
@@ -17,8 +17,7 @@ interface HighlightRequest {
 /** A highlight on exactly that range is reused, with its note. Resolves with null on failure. */
 export function highlightRange(request: HighlightRequest): AppThunk<Promise<Highlight | null>> {
   const { workId, range } = request;
-  return async (dispatch, _getState, { clock, userDatabase }) => {
-    let savedHighlight: Highlight | null = null;
+  return (dispatch, _getState, { clock, userDatabase }) => {
     async function writeRange() {
       const existing = (await listWorkHighlights(userDatabase, workId)).find(other =>
         isSameRange(other, range),
@@ -28,10 +27,9 @@ export function highlightRange(request: HighlightRequest): AppThunk<Promise<High
         ? { ...existing, color }
         : await createHighlight({ ...request, color, now: clock.getTime() });
       await writeHighlight(userDatabase, highlight);
-      savedHighlight = highlight;
+      return highlight;
     }
-    await dispatch(attemptSave(() => userDatabase.runExclusive(writeRange)));
-    return savedHighlight;
+    return dispatch(attemptUpdate(writeRange));
   };
 }
 

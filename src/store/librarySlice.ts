@@ -46,6 +46,17 @@ export function loadReadingStates(): AppThunk<Promise<void>> {
   };
 }
 
+/** Takes over the position that a completed download has moved to the new text. */
+export function reloadPosition(workId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { userDatabase }) => {
+    const stored = (await listReadingStates(userDatabase)).find(state => state.workId === workId);
+    const current = selectReadingState(getState(), workId);
+    if (stored && current?.snippet === stored.snippet) {
+      dispatch(setReadingState({ ...current, position: stored.position }));
+    }
+  };
+}
+
 /** Merges changes into the work's reading state, which is created on the Reading shelf if absent. */
 export function updateReadingState(
   workId: string,

@@ -29,3 +29,13 @@ export function attemptSave(write: () => unknown): AppThunk<Promise<boolean>> {
     }
   };
 }
+
+/** Like attemptSave, but after every earlier update. Resolves with its result, or null on failure. */
+export function attemptUpdate<Result>(
+  update: () => Promise<Result>,
+): AppThunk<Promise<Result | null>> {
+  return async (dispatch, _getState, { userDatabase }) => {
+    const result = userDatabase.runExclusive(update);
+    return (await dispatch(attemptSave(() => result))) ? result : null;
+  };
+}

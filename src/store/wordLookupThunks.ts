@@ -18,7 +18,7 @@ import type { Database } from '../services/Database';
 import type { AppThunk } from './createStore';
 import { selectIsAiSupported } from './deviceSlice';
 import { selectEntitlement } from './planSlice';
-import { attemptSave } from './saveFailureSlice';
+import { attemptUpdate } from './saveFailureSlice';
 
 /** The word at offset, or exactly range with the user's reading. Offsets index the passage. */
 export type LookupQuery = { offset: number } | { range: TextRange; reading?: string };
@@ -95,11 +95,7 @@ async function saveOccurrence(
 
 /** Runs write after every earlier one, so that quick corrections take effect in their order. */
 function attemptLookupWrite(write: () => Promise<SaveOutcome>): AppThunk<Promise<SaveOutcome>> {
-  return async (dispatch, _getState, { userDatabase }) => {
-    let outcome: SaveOutcome = { status: 'failed' };
-    await dispatch(attemptSave(async () => (outcome = await userDatabase.runExclusive(write))));
-    return outcome;
-  };
+  return async dispatch => (await dispatch(attemptUpdate(write))) ?? { status: 'failed' };
 }
 
 export function recordLookup(record: LookupRecord): AppThunk<Promise<SaveOutcome>> {

@@ -8,21 +8,19 @@ import {
 import type { DeletedWord, SavedWord } from '../lib/words/types';
 import { formatWordsCsv } from '../lib/words/wordsCsv';
 import type { AppThunk } from './createStore';
-import { attemptSave } from './saveFailureSlice';
+import { attemptSave, attemptUpdate } from './saveFailureSlice';
 
 const CSV_PATH = 'exports/fumikura-words.csv';
 
 /** Resolves with what restoreWord needs, or null on failure. */
 export function deleteWord(word: SavedWord): AppThunk<Promise<DeletedWord | null>> {
-  return async (dispatch, _getState, { userDatabase }) => {
-    let deletedWord: DeletedWord | null = null;
+  return (dispatch, _getState, { userDatabase }) => {
     async function removeWithOccurrences() {
       const occurrences = await listOccurrences(userDatabase, word.id);
       await removeWord(userDatabase, word.id);
-      deletedWord = { word, occurrences };
+      return { word, occurrences };
     }
-    await dispatch(attemptSave(() => userDatabase.runExclusive(removeWithOccurrences)));
-    return deletedWord;
+    return dispatch(attemptUpdate(removeWithOccurrences));
   };
 }
 

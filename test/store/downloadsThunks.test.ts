@@ -1,7 +1,11 @@
+import { guardWrites, type StorageServices } from '../../dev/fakes/guardWrites';
 import { createArchiveZip } from '../../dev/fixtures/sampleFiles';
 import { createSampleWorkSource } from '../../dev/fixtures/sampleWorkSource';
+import { listWorkHighlights } from '../../src/db/highlightRepository';
 import { CorruptWorkError } from '../../src/lib/document/CorruptWorkError';
 import { WORK_LIMITS } from '../../src/lib/document/limits';
+import { readText } from '../../src/lib/document/readWork';
+import { StorageFullError } from '../../src/services/StorageFullError';
 import type { WorkSource } from '../../src/services/WorkSource';
 import { selectDownload } from '../../src/store/downloadsSlice';
 import {
@@ -10,7 +14,8 @@ import {
   downloadWork,
   openStoredWork,
 } from '../../src/store/downloadsThunks';
-import { selectReadingState } from '../../src/store/librarySlice';
+import { highlightRange } from '../../src/store/highlightThunks';
+import { moveToShelf, selectReadingState } from '../../src/store/librarySlice';
 import { createTestApp, TEST_START_TIME, type TestApp } from '../support/createTestApp';
 import {
   createAppWithMarks,
@@ -27,12 +32,18 @@ function getDownload(app: TestApp) {
   return selectDownload(app.getState(), WORK_ID);
 }
 
-function createAppWithSource(fetchWork: WorkSource['fetchWork']): Promise<TestApp> {
-  return createTestApp({ services: { workSource: { fetchWork } } });
+function createAppWithSource(
+  fetchWork: WorkSource['fetchWork'],
+  storage?: StorageServices,
+): Promise<TestApp> {
+  return createTestApp({ storage, services: { workSource: { fetchWork } } });
 }
 
-function createAppWithText(text: string): Promise<TestApp> {
-  return createAppWithSource(async () => ({ format: 'archiveZip', bytes: createArchiveZip(text) }));
+function createAppWithText(text: string, storage?: StorageServices): Promise<TestApp> {
+  return createAppWithSource(
+    async () => ({ format: 'archiveZip', bytes: createArchiveZip(text) }),
+    storage,
+  );
 }
 
 /** Calls action once, when the download's progress first exceeds minProgress. */
@@ -148,6 +159,51 @@ test('a deletion removes the files and keeps the marks, even on a full disk', as
     false,
   ]);
   expect(await listMarkShifts(app)).toEqual(createMarkShifts(0));
+});
+
+test('a deletion frees space on a disk that is too full for the database journal', async () => {
+  const { storage } = await createAppWithMarks();
+  let isFull = false;
+  const { databaseProvider } = guardWrites(storage, () => {
+    if (isFull) {
+      throw new StorageFullError('No space left');
+    }
+  });
+  const app = await createTestApp({ storage: { ...storage, databaseProvider } });
+  isFull = true;
+  expect(await app.dispatch(deleteDownload(WORK_ID))).toBe(true);
+  expect(await storage.fileStore.hasPath('works')).toBe(false);
+  expect(getDownload(await createTestApp({ storage }))).toEqual({ status: 'none' });
+});
+
+test('a completed download keeps the unsaved reading state of another work', async () => {
+  const app = await createTestApp();
+  app.scenario.updateSettings({ storage: 'full' });
+  await app.dispatch(moveToShelf('900001', 'daily'));
+  app.scenario.updateSettings({ storage: 'available' });
+  await app.dispatch(downloadWork(WORK_ID));
+  expect(selectReadingState(app.getState(), '900001')?.shelf).toBe('daily');
+});
+
+test.each([
+  ['an insertion', '夜が明けたばかりの岬に白い霧が深く立ちこめて、灯台の光も見えなかった。'],
+  ['a deletion', '夜が明けたばかりの岬に霧が立ち、灯台の光も見えなかった。'],
+])('a highlight covers the same passage after %s inside it', async (_name, revisedSentence) => {
+  const sentence = '夜が明けたばかりの岬に霧が立ちこめて、灯台の光も見えなかった。';
+  const followingText = '舟はまだ帰らず、浜の人々は黙って沖を眺めていた。';
+  const createAppWithSentence = (text: string, storage?: StorageServices) =>
+    createAppWithText(`題\n\n${text}${followingText}`, storage);
+  const app = await createAppWithSentence(sentence);
+  await app.dispatch(downloadWork(WORK_ID));
+  const storedWork = await app.dispatch(openStoredWork(WORK_ID));
+  const range = { start: 0, end: sentence.length };
+  await app.dispatch(highlightRange({ workId: WORK_ID, storedWork, range }));
+  await app.dispatch(deleteDownload(WORK_ID));
+
+  const { dispatch, services } = await createAppWithSentence(revisedSentence, app.storage);
+  await dispatch(downloadWork(WORK_ID));
+  const [highlight] = await listWorkHighlights(services.userDatabase, WORK_ID);
+  expect(await readText(await dispatch(openStoredWork(WORK_ID)), highlight)).toBe(revisedSentence);
 });
 
 test('after a restored backup, a revised download moves every mark with its text', async () => {

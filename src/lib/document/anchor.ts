@@ -13,7 +13,8 @@ export async function createAnchor(work: StoredWork, offset: number): Promise<An
   return { offset, snippet: text.replace(TRAILING_HIGH_SURROGATE_PATTERN, '') };
 }
 
-function findNearest(text: string, query: string, offset: number): number | null {
+/** Returns the index of the occurrence of query that is nearest to offset, or null. */
+export function findNearest(text: string, query: string, offset: number): number | null {
   const before = text.lastIndexOf(query, offset);
   const after = text.indexOf(query, offset);
   if (before < 0) {

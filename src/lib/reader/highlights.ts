@@ -1,12 +1,17 @@
-import { createAnchor } from '../document/anchor';
+import { createAnchor, findNearest } from '../document/anchor';
 import { containsOffset } from '../document/ranges';
-import { readText } from '../document/readWork';
+import { clampOffset, readText } from '../document/readWork';
 import type { StoredWork, TextRange } from '../document/types';
 import type { Highlight, HighlightColor } from '../reading/types';
 import { removeFigures } from './excerpts';
 import { createId } from '../random/createId';
 
 export const MAX_NOTE_LENGTH = 2_000;
+
+/** The end of a highlight is found again by this many of its last characters. */
+const TAIL_LENGTH = 8;
+/** The most that corrections are taken to add to a highlighted passage. */
+const MAX_INSERTED_LENGTH = 100;
 
 interface HighlightInput {
   workId: string;
@@ -33,6 +38,22 @@ export async function createHighlight(input: HighlightInput): Promise<Highlight>
     note: null,
     createdAt: now,
   };
+}
+
+/** Returns where highlight ends in a revised work, which can have corrections inside it. */
+export async function resolveHighlightEnd(
+  storedWork: StoredWork,
+  highlight: Highlight,
+): Promise<number> {
+  const { start } = highlight;
+  const end = clampOffset(storedWork.index, highlight.end);
+  const tail = highlight.text.slice(-TAIL_LENGTH);
+  if (tail === highlight.text || (await readQuotation(storedWork, highlight)).endsWith(tail)) {
+    return end;
+  }
+  const text = await readText(storedWork, { start, end: end + MAX_INSERTED_LENGTH });
+  const tailIndex = findNearest(text, tail, end - start - tail.length);
+  return tailIndex === null ? end : start + tailIndex + tail.length;
 }
 
 /** Returns the shortest highlight that holds offset, so that one inside another can be reached. */
