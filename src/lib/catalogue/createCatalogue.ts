@@ -1,6 +1,6 @@
 import { getCollectionMask, getExclusionMask } from './facets';
 import { createLineTable } from './lineTable';
-import { createRowSearch } from './searchIndex';
+import { createRowSearch } from './rowSearch';
 import { decodeAuthor, decodeWork, type Snapshot } from './snapshot';
 import type { Author, Catalogue, Work } from './types';
 

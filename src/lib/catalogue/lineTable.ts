@@ -1,3 +1,5 @@
+import { escapePattern } from '../japanese/romaji';
+
 /** Row access to a string of lines that each end in a line feed, without splitting it. */
 export interface LineTable {
   getLine(row: number): string;
@@ -18,6 +20,22 @@ function findLineOffsets(text: string): number[] {
   return offsets;
 }
 
+/** Returns a function that gives the end of the first match from an offset, or 0 if none exists. */
+function createMatchFinder(text: string, pattern: string): (fromOffset: number) => number {
+  // indexOf is several times faster than an interpreted regular expression.
+  if (escapePattern(pattern) === pattern) {
+    return fromOffset => {
+      const start = text.indexOf(pattern, fromOffset);
+      return start < 0 ? 0 : start + pattern.length;
+    };
+  }
+  const expression = new RegExp(pattern, 'g');
+  return fromOffset => {
+    expression.lastIndex = fromOffset;
+    return expression.test(text) ? expression.lastIndex : 0;
+  };
+}
+
 export function createLineTable(text: string): LineTable {
   const offsets = findLineOffsets(text);
 
@@ -27,16 +45,14 @@ export function createLineTable(text: string): LineTable {
     },
     // One native scan of the whole text costs far less without a JIT than one call per line.
     findRows(pattern) {
-      const expression = new RegExp(pattern, 'g');
+      const findMatchEnd = createMatchFinder(text, pattern);
       const rows: number[] = [];
       let row = 0;
-      while (expression.test(text)) {
-        const matchEnd = expression.lastIndex;
-        while (offsets[row + 1] <= matchEnd) {
+      for (let end = findMatchEnd(0); end > 0; end = findMatchEnd(offsets[row + 1])) {
+        while (offsets[row + 1] <= end) {
           row++;
         }
         rows.push(row);
-        expression.lastIndex = offsets[row + 1];
       }
       return rows;
     },

@@ -1,7 +1,6 @@
+import { DAY_MS } from '../time/localDate';
 import { getWorks } from './editions';
 import type { Catalogue, Work } from './types';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /**
  * Returns the book of localDate (YYYY-MM-DD), then those of the preceding days, without repeats.
@@ -9,7 +8,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
  */
 export function getDailyBooks(catalogue: Catalogue, localDate: string, dayCount: number): Work[] {
   const workIds = catalogue.getFeaturedWorkIds();
-  const dayNumber = Date.parse(`${localDate}T00:00:00Z`) / MILLISECONDS_PER_DAY;
+  const dayNumber = Date.parse(`${localDate}T00:00:00Z`) / DAY_MS;
   const dailyIds = workIds
     .slice(0, dayCount)
     .map((_, daysAgo) => workIds.at((dayNumber - daysAgo) % workIds.length) ?? '');

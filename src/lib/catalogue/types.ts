@@ -68,7 +68,7 @@ export interface SearchResult {
   workIds: string[];
   /** The best few people whose name matches the whole query. */
   authors: Author[];
-  /** Nothing matched as typed, so one wrong, missing or added character was accepted. */
+  /** Nothing matched as typed, so a partly kana spelling or one wrong character was accepted. */
   isApproximate: boolean;
 }
 

@@ -48,6 +48,10 @@ describe('ranking', () => {
     expect(catalogue.searchWorks('tsu').workIds).toEqual(['second', 'exact', 'first']);
   });
 
+  test.each(['月のにわ', 'つきの庭'])('%s, half kanji and half reading, matches', query => {
+    expect(catalogue.searchWorks(query).workIds).toEqual(['second']);
+  });
+
   test('a match does not span the title and its reading', () => {
     expect(catalogue.searchWorks('月つ').workIds).toEqual([]);
   });
