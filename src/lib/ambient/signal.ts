@@ -10,7 +10,7 @@ const WARM_UP_LENGTH = 20 * BLOCK_LENGTH;
 const DECAY_COUNT = 5;
 const SOFT_CLIP_THRESHOLD = 0.6;
 
-export interface NoiseBand {
+interface NoiseBand {
   frequencyHz: number;
   gain: number;
 }

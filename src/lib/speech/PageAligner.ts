@@ -16,7 +16,7 @@ const LEADING_CONTEXT_LENGTH = 60;
 /** The user cannot see past the page, and recognition lags, so the page turns this many kana early. */
 const PAGE_TURN_LEAD = 4;
 
-export interface ReadAlongPosition {
+interface ReadAlongPosition {
   sentence: TextRange;
   isPageComplete: boolean;
 }
@@ -28,18 +28,22 @@ interface PhoneticSentence {
 
 /** Follows a growing transcript through one page, by reading. */
 export class PageAligner {
+  /** The kana of the leading context and the page. */
+  private readonly kana: string;
+  /** endIndex, like the other indexes, is into kana. */
   private readonly sentences: { range: TextRange; endIndex: number }[] = [];
-  private readonly convertTranscript: (transcript: string) => Promise<string>;
   private readonly pageStartIndex: number;
-  private readonly kana: string = '';
   private currentIndex: number;
+  private readonly convertTranscript: (transcript: string) => Promise<string>;
 
   constructor(dictionary: Dictionary, sentences: PhoneticSentence[], page: TextRange) {
+    let kana = '';
     for (const { range, words } of sentences) {
-      this.kana += joinKana(words.filter(word => word.end <= page.end));
-      this.sentences.push({ range, endIndex: this.kana.length });
+      kana += joinKana(words.filter(word => word.end <= page.end));
+      this.sentences.push({ range, endIndex: kana.length });
     }
     const allWords = sentences.flatMap(sentence => sentence.words);
+    this.kana = kana;
     this.pageStartIndex = joinKana(allWords.filter(word => word.start < page.start)).length;
     this.currentIndex = this.pageStartIndex;
     this.convertTranscript = createTranscriptConverter(dictionary);
@@ -54,9 +58,9 @@ export class PageAligner {
     }
     const { endIndex, unmatchedLength } = alignment;
     this.currentIndex = endIndex;
-    const [{ range }] = this.sentences.filter(sentence => sentence.endIndex >= endIndex);
+    const sentenceIndex = this.sentences.findIndex(sentence => sentence.endIndex >= endIndex);
     return {
-      sentence: range,
+      sentence: this.sentences[sentenceIndex].range,
       isPageComplete: endIndex + unmatchedLength + PAGE_TURN_LEAD >= this.kana.length,
     };
   }

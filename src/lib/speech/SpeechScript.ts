@@ -37,8 +37,12 @@ export class SpeechScript {
   async findUtterance(offset: number): Promise<Utterance | null> {
     const { index } = this.work;
     const lastChunkIndex = findChunkIndex(index, index.bodyEnd);
-    for (let chunk = findChunkIndex(index, offset); chunk <= lastChunkIndex; chunk++) {
-      const sentence = (await this.getSentences(chunk)).find(({ end }) => end > offset);
+    for (
+      let chunkIndex = findChunkIndex(index, offset);
+      chunkIndex <= lastChunkIndex;
+      chunkIndex++
+    ) {
+      const sentence = (await this.getSentences(chunkIndex)).find(({ end }) => end > offset);
       if (sentence) {
         return this.createUtterance(sentence);
       }
@@ -48,8 +52,10 @@ export class SpeechScript {
 
   /** Returns the last utterance that ends at or before offset. */
   async findPreviousUtterance(offset: number): Promise<Utterance | null> {
-    for (let chunk = findChunkIndex(this.work.index, offset); chunk >= 0; chunk--) {
-      const sentence = (await this.getSentences(chunk)).filter(({ end }) => end <= offset).pop();
+    for (let chunkIndex = findChunkIndex(this.work.index, offset); chunkIndex >= 0; chunkIndex--) {
+      const sentence = (await this.getSentences(chunkIndex))
+        .filter(({ end }) => end <= offset)
+        .pop();
       if (sentence) {
         return this.createUtterance(sentence);
       }

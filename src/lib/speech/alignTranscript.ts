@@ -20,7 +20,7 @@ const MAX_UNMATCHED_TAIL_LENGTH = 8;
 /** A match must end in this many equal kana, so that chance cannot extend it. */
 const ANCHOR_LENGTH = 3;
 
-export interface Alignment {
+interface Alignment {
   /** The index into the text after the last matched kana. */
   endIndex: number;
   /** The number of transcript kana after the match. */

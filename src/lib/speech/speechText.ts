@@ -32,14 +32,14 @@ const LONG_REPEAT = new RegExp(
 
 function replaceRubiesWithTokens({ text, rubies = [] }: Passage): string {
   let result = '';
-  let position = 0;
+  let textIndex = 0;
   rubies.forEach(({ start, end }, index) => {
     const lastKanji = /[一-鿿]$/.exec(text.slice(start, end))?.[0] ?? DEFAULT_TOKEN_KANJI;
-    result += text.slice(position, start).replace(SILENT_CHARACTER, '');
+    result += text.slice(textIndex, start).replace(SILENT_CHARACTER, '');
     result += String.fromCharCode(FIRST_TOKEN_CODE + index) + lastKanji;
-    position = end;
+    textIndex = end;
   });
-  return result + text.slice(position).replace(SILENT_CHARACTER, '');
+  return result + text.slice(textIndex).replace(SILENT_CHARACTER, '');
 }
 
 /** Keeps a single 々 after a kanji without ruby: a synthesizer knows 時々, but not 時時. */

@@ -83,6 +83,14 @@ function getRole({ text, annotations }: Paragraph): Line['role'] {
   return annotations.some(({ kind }) => kind === 'caption') ? 'caption' : 'text';
 }
 
+function isBlankParagraph({ text, style, annotations }: Paragraph): boolean {
+  return (
+    text.trim() === '' &&
+    !style?.boxPosition &&
+    !annotations.some(({ kind }) => kind === 'editorialNote')
+  );
+}
+
 /** The last line of a paragraph is followed by a line feed. */
 export function getNextLineStart({ end, indexes, measured }: Line): number {
   return indexes.end === measured.text.length ? end + 1 : end;
@@ -102,7 +110,7 @@ export class LineBreaker {
     clampLeadingSpaces(this.measured);
     this.frame = getFrame(this.measured);
     this.role = getRole(paragraph);
-    this.isBlank = paragraph.text.trim() === '' && !paragraph.style?.boxPosition;
+    this.isBlank = isBlankParagraph(paragraph);
   }
 
   /** Appends the next line to lines; returns false if the paragraph has no more. */

@@ -2,12 +2,23 @@ import { createSliceTimer } from '../async/createSliceTimer';
 import { findFloorIndex } from '../collections/findFloorIndex';
 import { findChunkIndex } from '../document/readWork';
 import type { Paragraph, StoredWork } from '../document/types';
-import { getNextLineStart, type Line, type LineBreaker } from './LineBreaker';
+import { getNextLineStart, type Line, LineBreaker } from './LineBreaker';
+import type { TextMetrics } from './types';
 
 /** Within a paragraph, the slice timer is checked after this many lines. */
 const SLICE_CHECK_LINE_COUNT = 32;
 
 export type Direction = 1 | -1;
+
+interface LineReaderInput {
+  work: StoredWork;
+  metrics: TextMetrics;
+  breakers: {
+    get(paragraph: Paragraph): LineBreaker | undefined;
+    set(paragraph: Paragraph, breaker: LineBreaker): void;
+  };
+  sliceDurationMs: number;
+}
 
 /** Returns false to stop. */
 type LineVisitor = (line: Line) => boolean;
@@ -24,20 +35,16 @@ function hasLineAt({ lines }: LineBreaker, offset: number): boolean {
 export class LineReader {
   private readonly waitIfSliceEnded: () => Promise<void> | undefined;
 
-  constructor(
-    private readonly work: StoredWork,
-    private readonly getBreaker: (paragraph: Paragraph) => LineBreaker,
-    sliceDurationMs: number,
-  ) {
-    this.waitIfSliceEnded = createSliceTimer(sliceDurationMs);
+  constructor(private readonly input: LineReaderInput) {
+    this.waitIfSliceEnded = createSliceTimer(input.sliceDurationMs);
   }
 
   /** Visits the line that holds offset, then those after or before it. */
   async visitLines(offset: number, direction: Direction, visit: LineVisitor): Promise<void> {
-    const { index } = this.work;
-    let chunkIndex = findChunkIndex(index, offset);
-    for (; chunkIndex in index.chunkOffsets; chunkIndex += direction) {
-      const paragraphs = await this.work.readChunk(chunkIndex);
+    const { work } = this.input;
+    let chunkIndex = findChunkIndex(work.index, offset);
+    for (; chunkIndex in work.index.chunkOffsets; chunkIndex += direction) {
+      const paragraphs = await work.readChunk(chunkIndex);
       let paragraphIndex = findFloorIndex(paragraphs, offset, getStart);
       for (; paragraphIndex in paragraphs; paragraphIndex += direction) {
         await this.waitIfSliceEnded();
@@ -60,5 +67,12 @@ export class LineReader {
         }
       }
     }
+  }
+
+  private getBreaker(paragraph: Paragraph): LineBreaker {
+    const { breakers, metrics } = this.input;
+    const breaker = breakers.get(paragraph) ?? new LineBreaker(paragraph, metrics);
+    breakers.set(paragraph, breaker);
+    return breaker;
   }
 }

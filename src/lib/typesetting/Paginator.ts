@@ -1,7 +1,8 @@
 import { findFloorIndex } from '../collections/findFloorIndex';
+import { LruCache } from '../collections/LruCache';
 import { clampOffset } from '../document/readWork';
 import type { Paragraph, StoredWork, TextRange } from '../document/types';
-import { getNextLineStart, type Line, LineBreaker } from './LineBreaker';
+import { getNextLineStart, type Line, type LineBreaker } from './LineBreaker';
 import { layoutPage } from './layoutPage';
 import { LineReader } from './LineReader';
 import { addBoundary, createSections, hasPageAt, type Section } from './sections';
@@ -9,7 +10,10 @@ import type { Page, PageGeometry } from './types';
 
 const CACHED_PAGE_COUNT = 12;
 
-/** A slice ends after the step that reaches this, so it is well below the 8 ms that a slice may take. */
+/** The count passes each paragraph once, and keeping more would lengthen garbage collections. */
+const COUNT_CACHED_PARAGRAPH_COUNT = 4;
+
+/** Well below the limit of 8 ms, because a slice ends only after the step that reaches it. */
 const COUNT_SLICE_DURATION_MS = 3;
 
 /** The user waits for a jump, so it takes longer slices than the count. */
@@ -26,9 +30,9 @@ export function getPageNumber(pageStarts: number[], offset: number): number {
 }
 
 /**
- * Divides a work into pages. The section that holds anchorOffset is paginated forward and backward from
- * it, so opening costs the same anywhere; the others are paginated from their start. The result does not
- * depend on the order in which pages are requested.
+ * Divides a work into pages. The section that holds anchorOffset is paginated in both directions
+ * from it, so opening costs the same anywhere; the others are paginated from their start. The
+ * result does not depend on the order in which pages are requested.
  */
 export class Paginator {
   private readonly work: StoredWork;
@@ -37,8 +41,8 @@ export class Paginator {
   private readonly sections: Section[];
   /** Weak, so that lines are released when the work drops a chunk from its own cache. */
   private readonly breakers = new WeakMap<Paragraph, LineBreaker>();
-  /** By start offset, the least recently used first. */
-  private readonly cachedPages = new Map<number, Page>();
+  /** By start offset. */
+  private readonly cachedPages = new LruCache<number, Page>(CACHED_PAGE_COUNT);
 
   constructor({ work, geometry, anchorOffset }: PaginatorInput) {
     this.work = work;
@@ -50,7 +54,12 @@ export class Paginator {
   async getPageAt(requestedOffset: number): Promise<Page> {
     const offset = clampOffset(this.work.index, requestedOffset);
     const section = this.sections[findFloorIndex(this.sections, offset, ({ start }) => start)];
-    const reader = this.createReader(JUMP_SLICE_DURATION_MS);
+    const reader = new LineReader({
+      work: this.work,
+      metrics: this.geometry,
+      breakers: this.breakers,
+      sliceDurationMs: JUMP_SLICE_DURATION_MS,
+    });
     while (!hasPageAt(section, offset)) {
       await addBoundary({ reader, section, offset, anchorOffset: this.anchorOffset });
     }
@@ -69,7 +78,12 @@ export class Paginator {
 
   /** Returns the start offset of every page, or null if signal aborts. */
   async countPages(signal?: AbortSignal): Promise<number[] | null> {
-    const reader = this.createReader(COUNT_SLICE_DURATION_MS);
+    const reader = new LineReader({
+      work: this.work,
+      metrics: this.geometry,
+      breakers: new LruCache(COUNT_CACHED_PARAGRAPH_COUNT),
+      sliceDurationMs: COUNT_SLICE_DURATION_MS,
+    });
     for (const section of this.sections) {
       for (const offset of [section.start, section.end - 1]) {
         while (!signal?.aborted && !hasPageAt(section, offset)) {
@@ -82,25 +96,11 @@ export class Paginator {
       : this.sections.flatMap(({ boundaries }) => boundaries.slice(0, -1));
   }
 
-  private createReader(sliceDurationMs: number): LineReader {
-    const getBreaker = (paragraph: Paragraph) => {
-      const breaker = this.breakers.get(paragraph) ?? new LineBreaker(paragraph, this.geometry);
-      this.breakers.set(paragraph, breaker);
-      return breaker;
-    };
-    return new LineReader(this.work, getBreaker, sliceDurationMs);
-  }
-
   private async getPage(reader: LineReader, section: Section, range: TextRange): Promise<Page> {
     const { cachedPages } = this;
     const newPage = cachedPages.get(range.start) ?? (await this.createPage(reader, section, range));
     const page = cachedPages.get(range.start) ?? newPage;
-    cachedPages.delete(range.start);
     cachedPages.set(range.start, page);
-    if (cachedPages.size > CACHED_PAGE_COUNT) {
-      const [oldestStart] = cachedPages.keys();
-      cachedPages.delete(oldestStart);
-    }
     return page;
   }
 

@@ -34,7 +34,7 @@ export function findNearestCharacter(page: Page, point: Point): TextRange | null
   return cell && { start: cell.start, end: cell.end };
 }
 
-/** For pressing: the character under or beside point, or null on blank paper. */
+/** For pressing: the character under or beside point, or null in a blank area. */
 export function findCharacterAt(page: Page, point: Point): TextRange | null {
   const cell = findNearestCell(page, point);
   if (!cell) {

@@ -15,7 +15,7 @@ const MIN_READING_SIZE = 0.32;
 /** A reading may shrink to this share of its size; one that still does not fit is left out. */
 const MIN_READING_SHRINK = 0.6;
 
-/** In em of the gloss: anything shorter says nothing. */
+/** In em of the gloss: a shorter prefix is not recognizable. */
 const MIN_SHORTENED_GLOSS_LENGTH = 2.5;
 
 const ELLIPSIS = '…';

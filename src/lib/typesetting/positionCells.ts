@@ -42,16 +42,17 @@ function distributeSlack(line: Line, cellStarts: number[], slack: number): numbe
   const { measured } = line;
   const { fontSize, pixelRatio } = measured.metrics;
   const expansions = cellStarts.map(() => 0);
-  const gapPositions = [...cellStarts.keys()].filter(
-    position =>
-      position + 1 < cellStarts.length &&
-      !measured.hasFlag(cellStarts[position + 1], Flag.noSpaceBefore),
+  const gapCellIndexes = [...cellStarts.keys()].filter(
+    cellIndex =>
+      cellIndex + 1 < cellStarts.length &&
+      !measured.hasFlag(cellStarts[cellIndex + 1], Flag.noSpaceBefore),
   );
-  const isTooLoose = slack > gapPositions.length * fontSize * MAX_EXPANSION;
+  const isTooLoose = slack > gapCellIndexes.length * fontSize * MAX_EXPANSION;
   if (slack > 0 && line.isJustified && !isTooLoose && !measured.isDiagram) {
     const pixelCount = Math.floor(slack * pixelRatio + LENGTH_TOLERANCE);
-    gapPositions.forEach((position, gapIndex) => {
-      expansions[position] = Math.ceil((pixelCount - gapIndex) / gapPositions.length) / pixelRatio;
+    gapCellIndexes.forEach((cellIndex, gapIndex) => {
+      expansions[cellIndex] =
+        Math.ceil((pixelCount - gapIndex) / gapCellIndexes.length) / pixelRatio;
     });
   }
   return expansions;
@@ -66,10 +67,10 @@ function arrangeInlineNote(cells: PositionedCell[], rowBreak: number | null, cen
   const top = cells[0]?.y;
   const length = cells.reduce((total, cell) => total + cell.height - cell.expansion, 0);
   const rowPitch = length / Math.max(firstRowCount, cells.length - firstRowCount);
-  cells.forEach((cell, position) => {
-    const isFirstRow = position < firstRowCount;
+  cells.forEach((cell, cellIndex) => {
+    const isFirstRow = cellIndex < firstRowCount;
     cell.x = isFirstRow ? centreX : centreX - cell.width;
-    cell.y = top + (isFirstRow ? position : position - firstRowCount) * rowPitch;
+    cell.y = top + (isFirstRow ? cellIndex : cellIndex - firstRowCount) * rowPitch;
     cell.glyphTop = cell.y;
     cell.height = rowPitch;
     cell.expansion = 0;
@@ -119,14 +120,14 @@ export function positionCells(
   const expansions = distributeSlack(line, cellStarts, slack);
   let y = origin.y + getTextTop(line, naturalLength, cellStarts.length);
 
-  const cells = cellStarts.map((index, position): PositionedCell => {
+  const cells = cellStarts.map((index, cellIndex): PositionedCell => {
     if (index === line.bottomAlignedIndex && !line.isJustified) {
       y += Math.max(0, slack);
     }
     const blanks =
       compressionRatio > 0 ? getCompressibleBlanks(measured, index, indexes) : NO_BLANKS;
-    const trim = position === 0 ? getStartTrim(measured, index) : blanks.before * compressionRatio;
-    const expansion = expansions[position];
+    const trim = cellIndex === 0 ? getStartTrim(measured, index) : blanks.before * compressionRatio;
+    const expansion = expansions[cellIndex];
     const cell = {
       index,
       start: paragraph.start + index,

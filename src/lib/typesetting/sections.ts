@@ -1,3 +1,4 @@
+import { containsOffset } from '../document/ranges';
 import type { TextRange, WorkIndex } from '../document/types';
 import type { LineReader } from './LineReader';
 import { findAnchorPageStart, findPageEnd, findPageStart } from './pageBreaks';
@@ -41,7 +42,7 @@ export async function addBoundary({
   // A concurrent call can add the same boundary during an await, hence each second check.
   const { boundaries } = section;
   if (boundaries.length === 0) {
-    const hasAnchor = section.start <= anchorOffset && anchorOffset < section.end;
+    const hasAnchor = containsOffset(section, anchorOffset);
     const start = hasAnchor
       ? await findAnchorPageStart(reader, section, anchorOffset)
       : section.start;

@@ -193,6 +193,11 @@ describe('annotations', () => {
     expect(second.y).toBeCloseTo(first.y);
   });
 
+  test('an editorial note that is alone on its page can be opened', async () => {
+    const { tapTargets } = await layoutFirstPage('［＃底本では、ここに本文はない］');
+    expect(tapTargets).toMatchObject([{ annotation: { kind: 'editorialNote' } }]);
+  });
+
   test('a boxed block has four edges', async () => {
     const page = await layoutFirstPage('［＃ここから罫囲み］\n甲\n乙\n［＃ここで罫囲み終わり］');
     expect(page.rules).toHaveLength(4);

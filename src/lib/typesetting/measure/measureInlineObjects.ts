@@ -46,10 +46,10 @@ function measureInlineNote(measured: MeasuredParagraph, note: AnnotationOf<'inli
   const rowBreak = getForcedRowBreak(measured, note);
   const firstRowCount = cellStarts.filter(index => index < (rowBreak ?? 0)).length;
   const longerRowCount = Math.max(firstRowCount, cellStarts.length - firstRowCount);
-  cellStarts.forEach((index, position) => {
-    const takesLength = rowBreak === null ? position % 2 === 0 : position < longerRowCount;
+  cellStarts.forEach((index, cellIndex) => {
+    const takesLength = rowBreak === null ? cellIndex % 2 === 0 : cellIndex < longerRowCount;
     measured.advances[index] = takesLength ? measured.getPitch(measured.sizes[index]) : 0;
-    if (position > 0) {
+    if (cellIndex > 0) {
       const canBreak = takesLength && rowBreak === null;
       measured.flags[index] |= Flag.noSpaceBefore | (canBreak ? 0 : Flag.noBreakBefore);
     }

@@ -25,7 +25,7 @@ function RangeTintView({ page, range, color }: RangeTintProps) {
   );
 }
 
-/** Colours the paper behind the part of range that is on the page. */
+/** Fills the background of the part of range that is on the page. */
 export const RangeTint = memo(RangeTintView);
 
 const styles = StyleSheet.create({ tint: { position: 'absolute', borderRadius: 2 } });
