@@ -36,11 +36,16 @@ function decodeSequence(sequence: string): string {
   return SPECIAL_LETTERS[sequence] ?? sequence;
 }
 
-/** Turns 〔cafe'〕 into café. Brackets without an accent sequence are punctuation and stay. */
-export function decodeAccents(text: string): string {
+function decodeInnermostSpans(text: string): string {
   return text.replace(SPAN_PATTERN, (span, closedContent?: string, openContent?: string) => {
     const content = closedContent ?? openContent ?? '';
     const decodedContent = content.replace(SEQUENCE_PATTERN, decodeSequence);
     return decodedContent === content ? span : decodedContent;
   });
+}
+
+/** Turns 〔cafe'〕 into café. Brackets without an accent sequence are punctuation and stay. */
+export function decodeAccents(text: string): string {
+  // An editorial note inside a span can quote a span of its own.
+  return decodeInnermostSpans(decodeInnermostSpans(text));
 }

@@ -78,3 +78,8 @@ test.each([
 ])('normalizes %s', (_name, markup, text) => {
   expect(describeMarkup(markup).text).toBe(text);
 });
+
+test('an accent span is decoded around a note that quotes another span', () => {
+  const markup = "〔un cafe'［＃「〔cafe'〕」は底本では「cafe」］ noir〕";
+  expect(describeMarkup(markup).text).toBe('un café noir');
+});
