@@ -98,7 +98,7 @@ const en = {
     daily: { add: 'Read daily', added: 'Reading daily', notice: 'Added to Daily' },
     setAside: { add: 'Set aside', added: 'On hold', notice: 'Moved to Set aside' },
     movedToReading: 'Moved to Reading',
-    removed: 'Removed from your library',
+    removed: 'Removed from Library',
   },
   ocrNotice:
     'This text is machine-read (OCR) from the National Diet Library’s scans and edited automatically, so it contains errors.',
@@ -121,7 +121,7 @@ const en = {
 };
 
 const ja: typeof en = {
-  searchPlaceholder: '作品名・著者名・よみ',
+  searchPlaceholder: '作品名・作家名・読み',
   searchWithinPlaceholder: 'この中から検索',
   offline: 'オフライン – 保存済みの目録を表示しています',
   todaysBook: '今日の一冊',
@@ -143,9 +143,9 @@ const ja: typeof en = {
   formatShowWorks: count => `${formatCount(count)}作品を表示`,
   formatPercentRead: percent => `${percent}%まで読みました`,
   formatTranslator: name => `${name} 訳`,
-  noResults: '見つかりませんでした。言葉を減らすか、よみがなで検索してください。',
+  noResults: '見つかりませんでした。言葉を減らすか、読みがなで検索してください。',
   noFilteredResults: 'この条件に合う作品はありません。',
-  clearSearch: '検索をやめる',
+  clearSearch: '検索をクリア',
   clearFilters: '絞り込みを解除',
   filterNames: { category: 'ジャンル', orthography: '仮名遣い', era: '時代', length: '長さ' },
   filterValues: {
@@ -210,7 +210,7 @@ const ja: typeof en = {
   shelves: {
     daily: { add: '毎日読む', added: '毎日読書中', notice: '「毎日」に追加しました' },
     setAside: { add: '保留にする', added: '保留中', notice: '保留にしました' },
-    movedToReading: '「読書中」に戻しました',
+    movedToReading: '「読書中」に移しました',
     removed: '本棚から外しました',
   },
   ocrNotice:

@@ -11,9 +11,8 @@ export function pluralize(count: number, noun: string): string {
 }
 
 export function formatByteCount(byteCount: number): string {
-  return byteCount < 1e6
-    ? `${Math.ceil(byteCount / 1e3)} KB`
-    : `${(byteCount / 1e6).toFixed(1)} MB`;
+  const kilobyteCount = Math.ceil(byteCount / 1e3);
+  return kilobyteCount < 1e3 ? `${kilobyteCount} KB` : `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 
 export function formatTimeOfDay(time: number): string {

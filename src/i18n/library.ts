@@ -90,7 +90,7 @@ const ja: typeof en = {
     reading: '再開',
     daily: '毎日読む',
     setAside: '保留にする',
-    readAgain: '読み返す',
+    readAgain: 'もう一度読む',
     stopDaily: '毎日読むのをやめる',
     deleteDownload: '端末から削除',
     remove: '本棚から外す',

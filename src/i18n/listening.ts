@@ -103,7 +103,7 @@ const ja: typeof en = {
   modes: { readAloud: '読み上げ', readAlong: '音読', autoTurn: '自動めくり' },
   stopMode: {
     readAloud: '読み上げを終了',
-    readAlong: '音読を終了',
+    readAlong: '音読モードを終了',
     autoTurn: '自動めくりを終了',
   },
   options: 'オプション',
@@ -159,12 +159,12 @@ const ja: typeof en = {
   readAlong: {
     waiting: '声に出して読んでください',
     following: '声に合わせて進みます',
-    onDevice: '音声は端末の外に出ません',
+    onDevice: '音声は外部に送信されません',
     openSettings: '設定を開く',
     notNow: '今はしない',
     prompts: {
       denied: {
-        title: '音読にはマイクが必要です',
+        title: '音読モードにはマイクが必要です',
         message:
           '読む声を聞き取ってページをめくります。録音や送信はしません。設定でマイクを許可してください。「音声認識」の項目があれば、それも許可してください。',
       },
@@ -174,7 +174,7 @@ const ja: typeof en = {
           '端末のキーボード設定で、日本語の音声入力（オフライン）をオンにしてください。ダウンロードが終わったら、もう一度お試しください。',
       },
       failed: {
-        title: '音読を終了しました',
+        title: '音読モードを終了しました',
         message: '音声認識が応答しません。ほかのアプリがマイクを使っている可能性があります。',
       },
     },
@@ -183,7 +183,7 @@ const ja: typeof en = {
   autoTurn: {
     formatCountdown: time => `次のページまで ${time}`,
     pace: '速さ',
-    formatPace: charCount => `${formatCount(charCount)}字/分`,
+    formatPace: charCount => `${formatCount(charCount)}字／分`,
     formatPaceDescription: charCount => `1分に${formatCount(charCount)}字`,
   },
 

@@ -35,7 +35,7 @@ const en = {
   addressNote: 'As with any connection, each of these sites sees your IP address.',
   keptTitle: 'What is processed only here',
   kept: [
-    { label: 'Search, dictionary and AI', description: 'They work the same in airplane mode.' },
+    { label: 'Search, dictionary and AI', description: 'They work the same in flight mode.' },
     {
       label: 'Read-aloud and read-along',
       description:
@@ -51,7 +51,7 @@ const ja: typeof en = {
   sent: [
     {
       label: '本のダウンロード',
-      description: '青空文庫または国立国会図書館に、その本のファイルを要求します。',
+      description: '青空文庫または国立国会図書館から、その本のファイルを取得します。',
     },
     {
       label: 'Wikipediaタブ',

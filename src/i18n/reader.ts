@@ -5,7 +5,7 @@ const en = {
   page: {
     formatTurnHint: (isFlipped: boolean): string =>
       `Tap ${isFlipped ? 'right' : 'left'} to begin, the centre for the menu.`,
-    lookupHint: 'Press and hold a word to look it up.',
+    lookupHint: 'Long-press a word to look it up.',
     formatTranslator: (name: string) => `${name} 訳`,
     formatNumber: (pageNumber: number) => `Page ${formatCount(pageNumber)}`,
     goalReached: 'Today’s goal reached',
@@ -44,7 +44,7 @@ const en = {
     beginning: 'Beginning',
     colophon: 'Colophon',
     noBookmarks: 'No bookmarks in this book yet.',
-    noHighlights: 'Press and hold a word, then drag to highlight a passage.',
+    noHighlights: 'Long-press and drag across a passage to highlight it.',
     bookmarkDeleted: 'Bookmark deleted',
     editHighlight: 'Edit highlight',
   },
@@ -134,7 +134,7 @@ const ja: typeof en = {
     beginning: '冒頭',
     colophon: '奥付',
     noBookmarks: 'この作品にはまだしおりがありません。',
-    noHighlights: '本文を長押ししてなぞると、ハイライトを付けられます。',
+    noHighlights: '本文を長押ししてなぞると、ハイライトを引けます。',
     bookmarkDeleted: 'しおりを削除しました',
     editHighlight: 'ハイライトを編集',
   },

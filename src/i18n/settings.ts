@@ -36,7 +36,7 @@ const ja: typeof en = {
   downloadedBooks: 'ダウンロードした本',
   storageNote:
     '本を端末から削除しても、読書位置、しおり、ハイライト、単語は残ります。辞書はアプリに含まれています。',
-  deleteFinished: '読了した本を削除',
+  deleteFinished: '読了した本を端末から削除',
   deleteAll: 'すべて端末から削除',
   formatDeleteMessage: total => `${total}。もう一度読むにはインターネット接続が必要です。`,
 };

@@ -66,16 +66,16 @@ const ja: typeof en = {
   usage: {
     total: wordCount => `${formatCount(wordCount)}語を保存済み`,
     ofLimit: wordCount => `${FREE_WORD_LIMIT}語中${wordCount}語を保存済み`,
-    limitReached: `保存できる単語の上限です（${FREE_WORD_LIMIT}語）`,
+    limitReached: `保存数の上限に達しました（${FREE_WORD_LIMIT}語）`,
     limitHint:
-      '辞書と回数の記録は引き続き使えます。新しい単語は、どれかを削除するかProにすると保存できます。',
+      '辞書はそのまま使え、回数も記録されます。新しい単語を保存するには、保存済みの単語を削除するか、Proをご利用ください。',
     expiredHint: `Proの期間が終了しました。単語はすべて残りますが、${FREE_WORD_LIMIT + 1}語目以降は閲覧のみです。`,
     upgrade: '無制限にする',
     renew: 'Proを再開',
   },
   detail: {
     missing: 'この単語は削除されています。',
-    firstMet: date => `初回は${date}`,
+    firstMet: date => `初めて出会った日：${date}`,
     passages: '出会った箇所',
     unknownWork: '目録にない作品',
   },
@@ -91,7 +91,7 @@ const ja: typeof en = {
   quoteCard: {
     truncated: 'カードに収まるよう、末尾を省略しています。',
     share: '画像を共有',
-    appName: 'Fumikura',
+    appName: 'ふみくら',
   },
 };
 
