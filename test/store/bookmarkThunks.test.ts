@@ -1,7 +1,7 @@
 import { listBookmarks } from '../../src/db/bookmarkRepository';
 import { deleteBookmark, restoreBookmark, toggleBookmark } from '../../src/store/bookmarkThunks';
-import { createWork } from '../lib/reader/support';
 import { createTestApp } from '../support/createTestApp';
+import { createWork } from '../support/works';
 
 const storedWork = createWork('春が来た。\n夏が来た。');
 const SECOND_LINE = { start: 6, end: 12 };

@@ -1,8 +1,8 @@
 import { listWorkHighlights } from '../../src/db/highlightRepository';
 import { deleteHighlight, highlightRange, saveHighlight } from '../../src/store/highlightThunks';
 import { selectSaveFailure } from '../../src/store/saveFailureSlice';
-import { createWork } from '../lib/reader/support';
 import { createTestApp } from '../support/createTestApp';
+import { createWork } from '../support/works';
 
 const request = {
   workId: '1',

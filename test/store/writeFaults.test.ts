@@ -10,9 +10,9 @@ import { selectSaveFailure, setSaveFailure } from '../../src/store/saveFailureSl
 import { recordReading } from '../../src/store/sessionThunks';
 import { undoLookup } from '../../src/store/wordLookupThunks';
 import { deleteWord } from '../../src/store/wordThunks';
-import { createWork } from '../lib/reader/support';
 import { createTestApp, type TestApp } from '../support/createTestApp';
 import { createAppWithWords, recordWord } from '../support/words';
+import { createWork } from '../support/works';
 
 const FAILING_STATEMENT: SqlStatement = ['INSERT INTO missing_table VALUES (1)'];
 const TABLE_NAMES = [

@@ -1,15 +1,11 @@
 import { readSampleText } from '../../../dev/fixtures/sampleFiles';
-import { parseMarkup, parseWork } from '../../../src/lib/aozora/parseWork';
+import { parseWork } from '../../../src/lib/aozora/parseWork';
 import { createAnchor, resolveAnchors } from '../../../src/lib/document/anchor';
 import { getBodyText } from '../../../src/lib/document/documentText';
-import { createMemoryWork } from '../../../src/lib/document/memoryWork';
+import { createWork } from '../../support/works';
 
 const TEXT = getBodyText(parseWork(readSampleText('900001')));
 const OFFSET = TEXT.indexOf('下人は返事に困って');
-
-function createWork(text: string) {
-  return createMemoryWork(parseMarkup(text));
-}
 
 async function resolveInRevision(revisedText: string, offset = OFFSET, text = TEXT) {
   const anchor = await createAnchor(createWork(text), offset);

@@ -1,7 +1,8 @@
 import { containsOffset } from '../../../src/lib/document/ranges';
 import type { NavigationEvent } from '../../../src/lib/reader/PageNavigator';
 import { TITLE_OFFSET } from '../../../src/lib/reader/slides';
-import { createPaginator, createProse, createWork, getCurrentPage, openNavigator } from './support';
+import { createWork } from '../../support/works';
+import { createPaginator, createProse, getCurrentPage, openNavigator } from './support';
 
 const work = createWork(createProse(400));
 const MIDDLE_OFFSET = 8_000;

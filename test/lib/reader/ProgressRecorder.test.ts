@@ -1,6 +1,7 @@
 import { countPageCharacters } from '../../../src/lib/reader/pageText';
 import { ProgressRecorder } from '../../../src/lib/reader/ProgressRecorder';
-import { createProse, createWork, getCurrentPage, openNavigator } from './support';
+import { createWork } from '../../support/works';
+import { createProse, getCurrentPage, openNavigator } from './support';
 
 const work = createWork(createProse(100));
 

@@ -1,6 +1,7 @@
 import { listAccessibleTexts } from '../../../src/lib/reader/accessibleText';
 import { listPages } from '../typesetting/support/layout';
-import { createPaginator, createProse, createWork } from './support';
+import { createWork } from '../../support/works';
+import { createPaginator, createProse } from './support';
 
 async function listLabelsByPage(markup: string, size?: number): Promise<string[][]> {
   const pages = await listPages(createPaginator(createWork(markup), 0, size));

@@ -1,5 +1,6 @@
 import { listChapterMarks, listContents } from '../../../src/lib/reader/contents';
-import { createProse, createWork } from './support';
+import { createWork } from '../../support/works';
+import { createProse } from './support';
 
 function createHeading(text: string, size: '中' | '小'): string {
   return `${text}［＃「${text}」は${size}見出し］`;

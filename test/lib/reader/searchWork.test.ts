@@ -1,5 +1,6 @@
 import { MAX_MATCH_COUNT, searchWork } from '../../../src/lib/reader/searchWork';
-import { createProse, createWork } from './support';
+import { createWork } from '../../support/works';
+import { createProse } from './support';
 
 async function findTexts(markup: string, query: string): Promise<string[]> {
   return (await searchWork(createWork(markup), query)).map(match => match.text);

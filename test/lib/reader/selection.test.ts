@@ -3,7 +3,8 @@ import { getHandlePoint, getMenuTop } from '../../../src/lib/reader/selection';
 import { MARGIN_DWELL_MS, SelectionDrag } from '../../../src/lib/reader/SelectionDrag';
 import { getRangeRects } from '../../../src/lib/typesetting/hitTesting';
 import type { Page, Point } from '../../../src/lib/typesetting/types';
-import { createWork, getCurrentPage, openNavigator } from './support';
+import { createWork } from '../../support/works';
+import { getCurrentPage, openNavigator } from './support';
 
 const work = createWork('雨は朝まで静かに降り続いた。'.repeat(100));
 const FIXED_RANGE = { start: 50, end: 51 };

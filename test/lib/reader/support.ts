@@ -1,15 +1,9 @@
 import { getPhoneGeometry } from '../../../scripts/shared/phoneGeometry';
-import { parseMarkup } from '../../../src/lib/aozora/parseWork';
-import { createMemoryWork } from '../../../src/lib/document/memoryWork';
 import type { StoredWork } from '../../../src/lib/document/types';
 import { PageNavigator } from '../../../src/lib/reader/PageNavigator';
 import { getSlidePage } from '../../../src/lib/reader/slides';
 import { Paginator } from '../../../src/lib/typesetting/Paginator';
 import type { Page } from '../../../src/lib/typesetting/types';
-
-export function createWork(markup: string): StoredWork {
-  return createMemoryWork(parseMarkup(markup));
-}
 
 /** Paragraphs of two sentences, about 40 characters each. */
 export function createProse(paragraphCount: number): string {
