@@ -11,6 +11,8 @@ import type { GlossedPhrase } from './types';
 
 /** Per million words. The commonest words have many senses, among which the first is the safest. */
 const MAX_DISAMBIGUATED_FREQUENCY = 1000;
+/** Stricter than for the explained word, because a gloss shows no alternatives. */
+const MIN_SENSE_PROBABILITY = 0.95;
 const MAX_GLOSS_LENGTH = 28;
 const UNKNOWN_GLOSS = '?';
 const OPENING_BRACKETS_PATTERN = /[「『（〈《【〔\s]*$/;
@@ -26,8 +28,8 @@ async function selectWordSenses(context: FacetContext, words: Word[]): Promise<M
   );
   const selections = requests.length > 0 ? await selectSenses(model, requests) : [];
   const sensesByStart = new Map(
-    selections.flatMap(({ isConfident, rankedSenses }, index) =>
-      isConfident ? [[requests[index].use.start, rankedSenses[0].sense]] : [],
+    selections.flatMap(({ rankedSenses: [best] }, index) =>
+      best.probability >= MIN_SENSE_PROBABILITY ? [[requests[index].use.start, best.sense]] : [],
     ),
   );
   return sense ? sensesByStart.set(word.start, sense) : sensesByStart;

@@ -144,11 +144,11 @@ describe('Synonyms', () => {
 
 describe('English', () => {
   test('glosses the whole sentence by phrase and marks the word', async () => {
-    const answer = await explain('english', '朝だ。少年は「*手紙」を燃やした。夜になる。');
+    const answer = await explain('english', '朝だ。少年は「*手紙」を隠した。夜になる。');
     expect(listItems(answer, 'gloss')[0].phrases).toEqual([
       { text: '少年は', gloss: 'boy [topic]', isMarked: false },
       { text: '「手紙」を', gloss: 'letter [object]', isMarked: true },
-      { text: '燃やした。', gloss: 'burn (past)', isMarked: false },
+      { text: '隠した。', gloss: 'hide (past)', isMarked: false },
     ]);
   });
 
