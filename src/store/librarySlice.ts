@@ -100,21 +100,36 @@ export function savePosition(
   };
 }
 
+/** Reverts the store if change is not saved, so that a later write cannot complete it unasked. */
+function revertOnFailure(
+  workId: string,
+  change: AppThunk<Promise<boolean>>,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const previousState = selectReadingState(getState(), workId);
+    const isSaved = await dispatch(change);
+    if (!isSaved) {
+      dispatch(previousState ? setReadingState(previousState) : unsetReadingState(workId));
+    }
+    return isSaved;
+  };
+}
+
 /** Taking a work off the Finished shelf starts it again from its first page. */
 export function moveToShelf(workId: string, shelf: Shelf): AppThunk<Promise<boolean>> {
-  return (dispatch, getState) => {
+  return revertOnFailure(workId, (dispatch, getState) => {
     if (shelf === 'finished') {
       return dispatch(updateReadingState(workId, { shelf, percent: 100 }));
     }
     const isRestarting = selectReadingState(getState(), workId)?.shelf === 'finished';
     const restart = isRestarting ? { position: 0, snippet: '', percent: 0 } : {};
     return dispatch(updateReadingState(workId, { shelf, ...restart }));
-  };
+  });
 }
 
 export function removeFromLibrary(workId: string): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { userDatabase }) => {
+  return revertOnFailure(workId, (dispatch, _getState, { userDatabase }) => {
     dispatch(unsetReadingState(workId));
     return dispatch(attemptSave(() => deleteReadingState(userDatabase, workId)));
-  };
+  });
 }

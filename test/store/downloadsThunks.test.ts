@@ -15,7 +15,7 @@ import {
   openStoredWork,
 } from '../../src/store/downloadsThunks';
 import { highlightRange } from '../../src/store/highlightThunks';
-import { moveToShelf, selectReadingState } from '../../src/store/librarySlice';
+import { savePosition, selectReadingState } from '../../src/store/librarySlice';
 import { createTestApp, TEST_START_TIME, type TestApp } from '../support/createTestApp';
 import {
   createAppWithMarks,
@@ -176,13 +176,13 @@ test('a deletion frees space on a disk that is too full for the database journal
   expect(getDownload(await createTestApp({ storage }))).toEqual({ status: 'none' });
 });
 
-test('a completed download keeps the unsaved reading state of another work', async () => {
+test('a completed download keeps the unsaved position of another work', async () => {
   const app = await createTestApp();
   app.scenario.updateSettings({ storage: 'full' });
-  await app.dispatch(moveToShelf('900001', 'daily'));
+  await app.dispatch(savePosition('900001', { offset: 120, snippet: '門の下' }, 10));
   app.scenario.updateSettings({ storage: 'available' });
   await app.dispatch(downloadWork(WORK_ID));
-  expect(selectReadingState(app.getState(), '900001')?.shelf).toBe('daily');
+  expect(selectReadingState(app.getState(), '900001')?.position).toBe(120);
 });
 
 test.each([

@@ -57,3 +57,14 @@ test('a removed work is absent after a relaunch', async () => {
     selectReadingState((await createTestApp({ storage })).getState(), WORK_ID),
   ).toBeUndefined();
 });
+
+test.each([
+  ['removal', removeFromLibrary(WORK_ID)],
+  ['restart', moveToShelf(WORK_ID, 'reading')],
+])('a %s that cannot be saved leaves the position', async (_name, change) => {
+  const { dispatch, getState, services } = await createAppWithWork('finished');
+  const readingState = selectReadingState(getState(), WORK_ID);
+  jest.spyOn(services.userDatabase, 'executeTransaction').mockRejectedValue(new Error('I/O error'));
+  expect(await dispatch(change)).toBe(false);
+  expect(selectReadingState(getState(), WORK_ID)).toEqual(readingState);
+});
