@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import type { Work } from '../lib/catalogue/types';
 import { coverColors, coverWidths } from '../theme/tokens';
 import { VerticalText } from './VerticalText';
@@ -8,7 +7,9 @@ import { VerticalText } from './VerticalText';
 // The cover is drawn on a 100 × 142 grid and scaled to its width.
 const GRID_WIDTH = 100;
 const GRID_HEIGHT = 142;
-const STITCHES = 'M91 0v142M91 18h9M91 53h9M91 89h9M91 124h9';
+const CORNER_RADIUS = 3;
+const SPINE_WIDTH = 9;
+const STITCH_PAIRS = { tops: [18, 89], height: 35 };
 const SLIP = { inset: 10, padding: 6, minHeight: 72 };
 const SHORT_TITLE = { fontSize: 14, maxRowCount: 5 };
 const LONG_TITLE = { fontSize: 11, maxRowCount: 9 };
@@ -23,6 +24,22 @@ function getClothColor(workId: string): string {
   return cloths[hash % cloths.length];
 }
 
+/** Borders, because an SVG is a bitmap of its own on Android, and a screen shows dozens of covers. */
+function Stitches({ scale }: { scale: number }) {
+  const borderColor = coverColors.thread;
+  return (
+    <View className="flex-1 self-end border-l" style={{ width: SPINE_WIDTH * scale, borderColor }}>
+      {STITCH_PAIRS.tops.map(top => (
+        <View
+          key={top}
+          className="absolute inset-x-0 border-y"
+          style={{ top: top * scale, height: STITCH_PAIRS.height * scale, borderColor }}
+        />
+      ))}
+    </View>
+  );
+}
+
 interface BookCoverProps {
   work: Work;
   size: keyof typeof coverWidths;
@@ -35,11 +52,16 @@ export const BookCover = memo(function Cover({ work, size }: BookCoverProps) {
   const height = Math.round(GRID_HEIGHT * scale);
   const title = work.title.length <= SHORT_TITLE.maxRowCount ? SHORT_TITLE : LONG_TITLE;
   return (
-    <View aria-hidden style={{ width, height }}>
-      <Svg width={width} height={height} viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}>
-        <Rect width={GRID_WIDTH} height={GRID_HEIGHT} rx={3} fill={getClothColor(work.id)} />
-        <Path d={STITCHES} stroke={coverColors.thread} strokeWidth={1 / scale} />
-      </Svg>
+    <View
+      aria-hidden
+      style={{
+        width,
+        height,
+        borderRadius: CORNER_RADIUS * scale,
+        backgroundColor: getClothColor(work.id),
+      }}
+    >
+      <Stitches scale={scale} />
       <View
         className="absolute"
         style={{

@@ -1,10 +1,19 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { IconName } from './iconPaths';
 import { LineIcon } from './LineIcon';
 import { RowPressable } from './RowPressable';
 import { Typography } from './Typography';
+
+const ACTION_WIDTH = 88;
 
 export interface RowAction {
   label: string;
@@ -14,6 +23,8 @@ export interface RowAction {
 }
 
 interface SwipeRowProps {
+  /** A list recycles the row for other items. Each one starts closed. */
+  itemId: string;
   actions: RowAction[];
   onPress(): void;
   onLongPress?(): void;
@@ -26,7 +37,7 @@ function SwipeAction({ label, icon, isDestructive, onPress }: RowAction) {
   return (
     <RowPressable
       onPress={onPress}
-      className={`w-[88px] items-center justify-center gap-1 px-1 ${isDestructive ? 'bg-error' : 'bg-mutedBackground'}`}
+      className={`flex-1 items-center justify-center gap-1 px-1 ${isDestructive ? 'bg-error' : 'bg-mutedBackground'}`}
     >
       <LineIcon name={icon} size="medium" color={color} />
       <Typography variant="caption" font="semibold" color={color} className="text-center">
@@ -38,6 +49,7 @@ function SwipeAction({ label, icon, isDestructive, onPress }: RowAction) {
 
 /** A row whose actions are revealed by a swipe, and offered to the screen reader as custom actions. */
 export function SwipeRow({
+  itemId,
   actions,
   accessory,
   onPress,
@@ -45,25 +57,34 @@ export function SwipeRow({
   children,
 }: PropsWithChildren<SwipeRowProps>) {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
+  const isRevealed = revealedItemId !== null;
 
-  // A touch that drags or closes the row must not also press it.
-  const isRevealed = useRef(false);
-  const markRevealed = () => (isRevealed.current = true);
-  const markClosed = () => (isRevealed.current = false);
+  const closeRow = useCallback(() => {
+    swipeable.current?.reset();
+    setRevealedItemId(null);
+  }, []);
 
+  useLayoutEffect(() => {
+    if (isRevealed && revealedItemId !== itemId) {
+      closeRow();
+    }
+  }, [closeRow, isRevealed, itemId, revealedItemId]);
+
+  // Swipeable needs the width before a drag starts; the buttons can wait for it.
   const renderActions = () => (
-    <View aria-hidden className="flex-row">
-      {actions.map(action => (
-        <SwipeAction
-          key={action.label}
-          {...action}
-          onPress={() => {
-            swipeable.current?.reset();
-            markClosed();
-            action.onPress();
-          }}
-        />
-      ))}
+    <View aria-hidden className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
+      {isRevealed &&
+        actions.map(action => (
+          <SwipeAction
+            key={action.label}
+            {...action}
+            onPress={() => {
+              closeRow();
+              action.onPress();
+            }}
+          />
+        ))}
     </View>
   );
 
@@ -71,13 +92,14 @@ export function SwipeRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableClose={markClosed}
-      onSwipeableOpenStartDrag={markRevealed}
+      onSwipeableClose={() => setRevealedItemId(null)}
+      onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
       renderRightActions={renderActions}
     >
       <View className="flex-row items-center bg-background">
         <RowPressable
-          onPress={() => !isRevealed.current && onPress()}
+          // A touch that drags or closes the row must not also press it.
+          onPress={() => !isRevealed && onPress()}
           onLongPress={onLongPress}
           className="flex-1"
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}

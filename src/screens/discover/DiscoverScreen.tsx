@@ -19,7 +19,7 @@ export function DiscoverScreen() {
   const strings = useStrings(discoverStrings);
   const { tabs } = useStrings(commonStrings);
   const { height, fontScale } = useWindowDimensions();
-  const search = useWorkSearch();
+  const { query, setQuery, search } = useWorkSearch();
   const { isActive, clearQuery, clearFilters } = search;
   const minHeight = isActive ? MIN_HEIGHT_FOR_TITLE_WITH_RESULTS * fontScale : MIN_HEIGHT_FOR_TITLE;
 
@@ -32,7 +32,12 @@ export function DiscoverScreen() {
   return (
     <Screen>
       {height >= minHeight ? <TabTitleBar title={tabs.Discover} /> : <View className="h-2" />}
-      <SearchControls search={search} placeholder={strings.searchPlaceholder} />
+      <SearchControls
+        search={search}
+        query={query}
+        onQueryChange={setQuery}
+        placeholder={strings.searchPlaceholder}
+      />
       <View className="flex-1">
         {/* Stays laid out beneath the results, which keeps its scroll position. */}
         <View aria-hidden={isActive} className="flex-1">

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { BottomSpacer } from '../../../components/Screen';
 import { AuthorsSection, CollectionSection } from './CatalogueSections';
 import { ContinueReading, RecentlyViewed } from './PersonalSections';
@@ -19,24 +19,17 @@ const SECTIONS = [
   <CollectionSection key="library" collectionId="library" layout="covers" />,
 ];
 
-const renderSection = ({ item }: { item: ReactElement }) => item;
-const getSectionKey = (section: ReactElement) => String(section.key);
+/** These fill a phone's screen. The others are rendered in the background, after the first frame. */
+const FIRST_SECTIONS = SECTIONS.slice(0, 5);
 
-/** A virtualized list, so that launch renders only the sections on screen. */
 export const DiscoverSections = memo(function Sections() {
-  const listRef = useRef<FlashListRef<ReactElement>>(null);
-  useScrollToTop(listRef);
+  const scrollView = useRef<ScrollView>(null);
+  const sections = useDeferredValue(SECTIONS, FIRST_SECTIONS);
+  useScrollToTop(scrollView);
   return (
-    <FlashList
-      ref={listRef}
-      data={SECTIONS}
-      renderItem={renderSection}
-      keyExtractor={getSectionKey}
-      getItemType={getSectionKey}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      ListFooterComponent={BottomSpacer}
-    />
+    <ScrollView ref={scrollView} keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+      {sections}
+      <BottomSpacer />
+    </ScrollView>
   );
 });

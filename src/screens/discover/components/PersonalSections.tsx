@@ -5,8 +5,9 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { useShowNotice } from '../../../components/Snackbar';
 import { TextButton } from '../../../components/TextButton';
 import { WorkSummary } from '../../../components/WorkSummary';
-import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
+import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
 import { discoverStrings } from '../../../i18n/discover';
@@ -44,7 +45,7 @@ function ProgressRow({ work, percent }: { work: Work; percent: number }) {
 export function ContinueReading() {
   const catalogue = useCatalogue();
   const strings = useStrings(discoverStrings);
-  const readingState = useAppSelector(selectCurrentReadingState);
+  const readingState = useFocusedSelector(selectCurrentReadingState);
   const work = readingState && catalogue.getWork(readingState.workId);
   if (!work) {
     return null;
@@ -62,7 +63,7 @@ export function RecentlyViewed() {
   const strings = useStrings(discoverStrings);
   const { clear, undo } = useStrings(commonStrings);
   const showNotice = useShowNotice();
-  const workIds = useAppSelector(selectViewedWorkIds);
+  const workIds = useFocusedSelector(selectViewedWorkIds);
   const works = getWorks(useCatalogue(), workIds);
 
   function clearWorks() {

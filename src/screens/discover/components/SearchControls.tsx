@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { LineIcon } from '../../../components/LineIcon';
@@ -42,22 +42,29 @@ function FilterChip({ name, search }: { name: FilterName; search: WorkSearch }) 
   );
 }
 
-export function SearchControls({
-  search,
-  placeholder,
-}: {
+const FilterChips = memo(function Chips({ search }: { search: WorkSearch }) {
+  return (
+    <ChipRow>
+      {FILTER_NAMES.map(name => (
+        <FilterChip key={name} name={name} search={search} />
+      ))}
+    </ChipRow>
+  );
+});
+
+interface SearchControlsProps {
   search: WorkSearch;
+  query: string;
   placeholder: string;
-}) {
+  onQueryChange(query: string): void;
+}
+
+export function SearchControls({ search, query, placeholder, onQueryChange }: SearchControlsProps) {
   const isOnline = useAppSelector(selectIsOnline);
   return (
     <View className="gap-1.5">
-      <SearchField placeholder={placeholder} query={search.query} onChange={search.setQuery} />
-      <ChipRow>
-        {FILTER_NAMES.map(name => (
-          <FilterChip key={name} name={name} search={search} />
-        ))}
-      </ChipRow>
+      <SearchField placeholder={placeholder} query={query} onChange={onQueryChange} />
+      <FilterChips search={search} />
       {!isOnline && <OfflineBanner />}
     </View>
   );

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { BottomSpacer, ScreenScrollView } from '../../../components/Screen';
@@ -69,7 +69,7 @@ function NoResults({ search }: { search: WorkSearch }) {
   );
 }
 
-export function SearchResults({ search, description }: SearchResultsProps) {
+export const SearchResults = memo(function Results({ search, description }: SearchResultsProps) {
   const catalogue = useCatalogue();
   const listRef = useRef<FlashListRef<Work>>(null);
   const { workIds } = search.result;
@@ -107,4 +107,4 @@ export function SearchResults({ search, description }: SearchResultsProps) {
       ListFooterComponent={BottomSpacer}
     />
   );
-}
+});

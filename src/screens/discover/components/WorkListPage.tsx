@@ -16,12 +16,17 @@ interface WorkListPageProps {
 
 export function WorkListPage({ title, description, workIds }: WorkListPageProps) {
   const strings = useStrings(discoverStrings);
-  const search = useWorkSearch(workIds);
+  const { query, setQuery, search } = useWorkSearch(workIds);
   return (
     <Screen>
       <StackTitleBar title={title} />
       {workIds.length >= MIN_SEARCHABLE_WORK_COUNT && (
-        <SearchControls search={search} placeholder={strings.searchWithinPlaceholder} />
+        <SearchControls
+          search={search}
+          query={query}
+          onQueryChange={setQuery}
+          placeholder={strings.searchWithinPlaceholder}
+        />
       )}
       <SearchResults search={search} description={description} />
     </Screen>

@@ -3,14 +3,16 @@ import { useCatalogue } from '../../../hooks/useCatalogue';
 import { EMPTY_FILTERS, FILTER_NAMES } from '../../../lib/catalogue/facets';
 import type { Filters, SearchResult } from '../../../lib/catalogue/types';
 
-export type WorkSearch = ReturnType<typeof useWorkSearch>;
+export type WorkSearch = ReturnType<typeof useWorkSearch>['search'];
 
-/** A query and filters over the catalogue, or over scopeWorkIds if given. */
+/**
+ * A query and filters over the catalogue, or over scopeWorkIds if given.
+ * search follows query in the background, so a keystroke first renders only the field.
+ */
 export function useWorkSearch(scopeWorkIds?: string[]) {
   const catalogue = useCatalogue();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  // The field shows each keystroke before the list is rendered for it.
   const appliedQuery = useDeferredValue(query);
   const scope = useMemo(() => scopeWorkIds && new Set(scopeWorkIds), [scopeWorkIds]);
 
@@ -23,21 +25,19 @@ export function useWorkSearch(scopeWorkIds?: string[]) {
     },
     [appliedQuery, catalogue, scope],
   );
-  const result = useMemo(() => searchWithFilters(filters), [filters, searchWithFilters]);
-  const clearQuery = useCallback(() => setQuery(''), []);
-  const clearFilters = useCallback(() => setFilters(EMPTY_FILTERS), []);
-  const hasFilters = FILTER_NAMES.some(name => filters[name].length > 0);
+  const search = useMemo(() => {
+    const hasFilters = FILTER_NAMES.some(name => filters[name].length > 0);
+    return {
+      filters,
+      result: searchWithFilters(filters),
+      hasFilters,
+      isActive: hasFilters || appliedQuery.trim() !== '',
+      setFilters,
+      clearQuery: () => setQuery(''),
+      clearFilters: () => setFilters(EMPTY_FILTERS),
+      searchWithFilters,
+    };
+  }, [appliedQuery, filters, searchWithFilters]);
 
-  return {
-    query,
-    filters,
-    result,
-    hasFilters,
-    isActive: hasFilters || appliedQuery.trim() !== '',
-    setQuery,
-    setFilters,
-    clearQuery,
-    clearFilters,
-    searchWithFilters,
-  };
+  return { query, setQuery, search };
 }

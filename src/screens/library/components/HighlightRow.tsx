@@ -36,7 +36,7 @@ export function HighlightRow({ highlight }: { highlight: Highlight }) {
   return (
     <>
       <SwipeRow
-        key={id}
+        itemId={id}
         onPress={openPassage}
         actions={[
           {

@@ -4,8 +4,8 @@ import { FindBookState } from '../../../components/FindBookState';
 import type { IconName } from '../../../components/iconPaths';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Typography } from '../../../components/Typography';
-import { useAppSelector } from '../../../hooks/storeHooks';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useReadingSpeed, useTodayCharCounts } from '../../../hooks/useReadingProgress';
 import { useStrings } from '../../../hooks/useStrings';
 import { formatByteCount } from '../../../i18n/formats';
@@ -28,8 +28,8 @@ const SEGMENT_ICONS: Record<LibrarySegment, IconName> = {
 export function LibraryList({ segment }: { segment: LibrarySegment }) {
   const strings = useStrings(libraryStrings);
   const catalogue = useCatalogue();
-  const readingStates = useAppSelector(selectReadingStates);
-  const downloads = useAppSelector(selectDownloads);
+  const readingStates = useFocusedSelector(selectReadingStates);
+  const downloads = useFocusedSelector(selectDownloads);
   const charsPerMinute = useReadingSpeed();
   const todayCharCounts = useTodayCharCounts();
   const { hiddenWorkId, requestDeletion } = useDownloadDeletion();
@@ -50,7 +50,11 @@ export function LibraryList({ segment }: { segment: LibrarySegment }) {
   }
 
   const todayStatement = (
-    <TodayStatement todayCharCounts={todayCharCounts} charsPerMinute={charsPerMinute} />
+    <TodayStatement
+      readingStates={readingStates}
+      todayCharCounts={todayCharCounts}
+      charsPerMinute={charsPerMinute}
+    />
   );
   const headers = {
     reading: todayStatement,

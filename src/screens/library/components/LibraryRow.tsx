@@ -44,7 +44,7 @@ export function LibraryRow({ onDeleteDownload, ...progress }: LibraryRowProps) {
   return (
     <>
       <SwipeRow
-        key={workId}
+        itemId={workId}
         actions={[...shelfActions.slice(0, 1), ...deleteActions]}
         onPress={() => navigation.navigate('Reader', { workId })}
         onLongPress={() => setIsMenuOpen(true)}

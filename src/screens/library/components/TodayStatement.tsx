@@ -1,22 +1,26 @@
 import { Typography } from '../../../components/Typography';
-import { useAppSelector } from '../../../hooks/storeHooks';
 import { useStrings } from '../../../hooks/useStrings';
 import { libraryStrings } from '../../../i18n/library';
 import { getRemainingGoalChars } from '../../../lib/reading/dailyGoal';
 import { estimateMinutesLeft } from '../../../lib/reading/readingSpeed';
-import { selectReadingStates } from '../../../store/librarySlice';
+import type { ReadingState } from '../../../lib/reading/types';
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 interface TodayStatementProps {
+  readingStates: ReadingState[];
   todayCharCounts: Record<string, number>;
   charsPerMinute: number;
 }
 
 /** Today's reading, and what is left of the goals of the works in daily mode. */
-export function TodayStatement({ todayCharCounts, charsPerMinute }: TodayStatementProps) {
+export function TodayStatement({
+  readingStates,
+  todayCharCounts,
+  charsPerMinute,
+}: TodayStatementProps) {
   const strings = useStrings(libraryStrings).today;
-  const dailyStates = useAppSelector(selectReadingStates).filter(({ shelf }) => shelf === 'daily');
+  const dailyStates = readingStates.filter(({ shelf }) => shelf === 'daily');
   const remainingChars = sum(
     dailyStates.map(state => getRemainingGoalChars(state, todayCharCounts[state.workId])),
   );

@@ -25,9 +25,8 @@ function WordRowView({ word, isReadOnly }: { word: SavedWord; isReadOnly: boolea
   const counts = strings.formatCounts(word);
   return (
     <>
-      {/* The key closes an open swipe when the list recycles this row. */}
       <SwipeRow
-        key={word.id}
+        itemId={word.id}
         actions={isReadOnly ? [] : [deleteAction]}
         onPress={() => navigation.navigate('WordDetail', { wordId: word.id })}
       >
