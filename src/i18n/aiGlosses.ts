@@ -12,7 +12,7 @@ export const FUNCTION_WORD_GLOSSES: Partial<Record<string, string>> = {
   くらい: '[about]',
   の: '[of]',
   に: '[to/in]',
-  へ: '[toward]',
+  へ: '[towards]',
   と: '[with/that]',
   で: '[at/by]',
   にて: '[at/by]',
