@@ -84,7 +84,7 @@ async function learnFromRubies(files: CorpusFile[], kanji: KanjiDetails[]) {
   });
   const forms = removeDuplicateForms([
     ...lexicon.forms,
-    ...selectArchiveForms(rubies),
+    ...selectArchiveForms(lexicon, rubies),
     ...selectNameForms({ ...context, unidicWords }, rubies),
   ]);
   return { rubies, lexicon: restrictLexicon(lexicon, forms) };

@@ -41,3 +41,7 @@ export function rankBy<Item>(items: Iterable<Item>, getScore: (item: Item) => nu
 export function listUnique<Item>(items: Item[]): Item[] {
   return [...new Set(items)];
 }
+
+export function sum(values: number[]): number {
+  return sumBy(values, value => value);
+}

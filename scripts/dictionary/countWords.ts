@@ -10,7 +10,7 @@ import { listChunkRanges } from '../../src/lib/dictionary/segmentText';
 import type { Dictionary } from '../../src/lib/dictionary/types';
 import type { CorpusFile } from '../shared/corpus';
 import { addCount } from './collections';
-import { REFERENCE_WORD_COUNT } from './formCosts';
+import { REFERENCE_WORD_COUNT } from './corpusCounts';
 import type { LexiconForm } from './lexicon';
 import { readTrainingWork } from './trainingWorks';
 

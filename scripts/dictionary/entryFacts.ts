@@ -3,7 +3,7 @@ import { isKatakana } from '../../src/lib/japanese/scripts';
 import { devoiceFirstKana } from '../../src/lib/japanese/kana';
 import { addCount, groupBy, rankBy, sumBy } from './collections';
 import type { RubyCounts } from './countRubies';
-import { REFERENCE_WORD_COUNT } from './formCosts';
+import { REFERENCE_WORD_COUNT } from './corpusCounts';
 import type { Lexicon, LexiconEntry, LexiconForm } from './lexicon';
 import type { EntryFacts } from './writeDatabase';
 

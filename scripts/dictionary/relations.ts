@@ -1,5 +1,6 @@
 // Chooses Japanese synonyms and broader terms for each sense.
 import type { RelatedWord } from '../../src/lib/dictionary/types';
+import { isKatakana } from '../../src/lib/japanese/scripts';
 import { addCount, getOrCreate, rankBy, sumBy } from './collections';
 import type { Lexicon } from './lexicon';
 import { getGlossSimilarity, haveSameClass, indexSenses, type IndexedSense } from './senseIndex';
@@ -59,7 +60,7 @@ function measureSynonymEvidence(
   sense.groups.forEach(group => byGroup.get(group)?.forEach(other => addCount(groupCounts, other)));
   const evidence = new Map<IndexedSense, number>();
   for (const other of [...sense.glossWeights.keys()].flatMap(gloss => byGloss.get(gloss) ?? [])) {
-    if (other.entry.reading !== sense.entry.reading && haveSameClass(sense, other)) {
+    if (other.pronunciationKey !== sense.pronunciationKey && haveSameClass(sense, other)) {
       const groupEvidence = Math.min(groupCounts.get(other) ?? 0, MAX_GROUP_EVIDENCE);
       evidence.set(
         other,
@@ -78,9 +79,11 @@ function findSynonyms(sense: IndexedSense, index: SenseIndex): IndexedSense[] {
   const selectAbove = (minEvidence: number) =>
     ranked.filter(([, evidence]) => evidence >= minEvidence).map(([other]) => other);
   const synonyms = selectAbove(MIN_EVIDENCE);
-  return synonyms.length > 0
-    ? synonyms
-    : selectAbove(MIN_FALLBACK_EVIDENCE).slice(0, MAX_FALLBACK_COUNT);
+  // On weak evidence a loanword is usually a homonym of the gloss: クリケット for the insect.
+  const fallbacks = selectAbove(MIN_FALLBACK_EVIDENCE).filter(
+    ({ entry }) => !isKatakana(entry.reading),
+  );
+  return synonyms.length > 0 ? synonyms : fallbacks.slice(0, MAX_FALLBACK_COUNT);
 }
 
 /** Uses the one group that clearly holds the sense. WordNet's hierarchy suits only nouns. */

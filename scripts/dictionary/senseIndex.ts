@@ -1,5 +1,6 @@
 import { stripGloss } from '../../src/lib/dictionary/rubyGlosses';
 import type { UsageTag } from '../../src/lib/dictionary/tags';
+import { getPronunciationKey } from '../../src/lib/japanese/historicalKana';
 import { isKatakana } from '../../src/lib/japanese/scripts';
 import { getOrCreate, listUnique, sumBy } from './collections';
 import type { EdictSense } from './edict';
@@ -11,6 +12,7 @@ export interface IndexedSense {
   entry: LexiconEntry;
   facts: EntryFacts;
   index: number;
+  pronunciationKey: string;
   wordClasses: string[];
   /** Each bare gloss with its weight. */
   glossWeights: Map<string, number>;
@@ -114,6 +116,7 @@ function indexEntrySenses(
       index,
       glossWeights,
       qualifier: /\((?!esp)(.+)\)/.exec(sense.glosses[0])?.[1] ?? '',
+      pronunciationKey: getPronunciationKey(entry.reading),
       wordClasses: listWordClasses(sense),
       groups: entryGroups.filter(({ englishWords }) =>
         englishWords.length === 0 ? index === 0 : englishWords.some(word => glossWeights.has(word)),

@@ -35,6 +35,8 @@ function combineOptions(optionLists: string[][]): string[] {
 /** Okurigana that come from a verb's continuative form, or that old texts often leave out. */
 const OMISSIBLE_OKURIGANA_PATTERN =
   /^(?:[^のにがともぞ]{0,2}[いきぎしちびみりえけげせてべめれ]|[っの]|[やら]か|かに|[らずだ])$/;
+/** After a kanji these are words of their own: 我なる is not 我鳴る. */
+const AUXILIARY_HOMOPHONES = ['なる', 'なり', 'ある', 'する', 'いる'];
 const KANJI_PAIR_PATTERN = /^(お?)([一-鿿])([一-鿿])([ぁ-ゖ]*)$/;
 
 /** Returns how many of a segment's okurigana may be dropped from its start. */
@@ -93,7 +95,9 @@ function listKanjiPairSpellings(
       part =>
         part.length > 1 && part.length < reading.length - prefix.length && reading.endsWith(part),
     );
-  return secondPart ? [prefix + firstKanji + secondPart] : [];
+  return secondPart && !AUXILIARY_HOMOPHONES.includes(secondPart)
+    ? [prefix + firstKanji + secondPart]
+    : [];
 }
 
 /** Returns the spellings of a two-part compound with one part in kana: 思い出す gives おもい出す, 思いだす. */

@@ -33,7 +33,7 @@ export const SUPPLEMENT_LINES = [
   '物す [ものす] /(vs-c,vt) (arch) to do/to write/to make/',
   '此処に [ここに] /(adv) (1) (uk) here/in this place/(conj) (2) (uk) (litf) hereupon/thus/(P)/',
   'をば /(prt) (arch) marks an emphasized direct object/(P)/',
-  '夫れ [それ] /(pn) (1) (uk) that/it/(conj) (2) (uk) (arch) now (opening a discourse)/(P)/',
+  '夫れ [それ] /(pn) (1) (uk) that/it/(conj) (2) (uk) (arch) now (opening a discourse)/',
 ];
 
 /** EDICT lists these as words that do not conjugate. */
@@ -58,7 +58,7 @@ export function addMissingCodes(line: EdictLine): EdictLine {
 const KANA_PRIOR_COUNTS: [count: number, words: string][] = [
   [
     20000,
-    '事 こと n|物 もの n|様 よう n-suf|為る する vs-i|有る ある v5r-i|成る なる v5r|無い ない adj-i|居る いる v1|言う いう v5u',
+    '事 こと n|物 もの n|様 よう n-suf|為る する vs-i|有る ある v5r-i|成る なる v5r|無い ない adj-i|居る いる v1|言う いう v5u|いい いい adj-ix',
   ],
   [
     5000,
@@ -66,7 +66,7 @@ const KANA_PRIOR_COUNTS: [count: number, words: string][] = [
   ],
   [
     1500,
-    '内 うち n|辺り あたり n|他 ほか n|後 あと n|方 かた n|方 ほう n|人 ひと n|中 なか n|前 まえ n|訳 わけ n|行く いく v5k-s',
+    '内 うち n|辺り あたり n|他 ほか n|後 あと n|方 かた n|方 ほう n|人 ひと n|中 なか n|前 まえ n|訳 わけ n|彼 かれ pn|風 ふう adj-na|行く いく v5k-s',
   ],
   [
     1500,
@@ -74,7 +74,7 @@ const KANA_PRIOR_COUNTS: [count: number, words: string][] = [
   ],
   [
     300,
-    'いと いと adv|斯かる かかる adj-pn|斯く かく adv|たり たり aux-v|然りとは さりとは exp|果て はて n|損ねる そこねる v1|今日 きょう n-t',
+    'いと いと adv|斯かる かかる adj-pn|斯く かく adv|たり たり aux-v|然りとは さりとは exp|果て はて n|損ねる そこねる v1|今日 きょう n-t|皆さん みなさん n|終い しまい n|子 こ n',
   ],
   [
     60,

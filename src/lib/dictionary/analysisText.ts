@@ -49,7 +49,8 @@ const SCRIPT_CODES_BY_GROUP = Object.values(SCRIPT_CODES);
 const CLASSICAL_PATTERN =
   /(?:なり|たり|けり|べし|[らかせ]ず|[りきしひれ]ぬ|りき|ごとし|如し|なし)[。、と]|ざり|りし[^たてまょ]|たる[^まみめん]|なれ[ばど]|にて[^もはい]|ざる|べから|りける/g;
 const MODERN_PATTERN = /[っつ]た[^りるれらま]|である|です|ました|て[いゐ][るた]|ない|だ。/g;
-const HISTORICAL_KANA_PATTERN = /[ゐゑ]|[一-鿿][ひふ]|[一-鿿あかなだ]つ[たて]|[やさら]う|いふ/;
+const HISTORICAL_KANA_PATTERN = /[ゐゑ]|[一-鿿][ひふ]|[一-鿿あかなだ]つ[たて]|[やさら]う|いふ/g;
+const MODERN_KANA_PATTERN = /っ[たて]|[よそろ]う/g;
 
 function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
@@ -57,7 +58,9 @@ function countMatches(text: string, pattern: RegExp): number {
 
 export function detectProseStyle(text: string): ProseStyle {
   const isClassical = countMatches(text, CLASSICAL_PATTERN) > countMatches(text, MODERN_PATTERN);
-  return { isClassical, isHistoricalKana: HISTORICAL_KANA_PATTERN.test(text) };
+  const isHistoricalKana =
+    countMatches(text, HISTORICAL_KANA_PATTERN) > countMatches(text, MODERN_KANA_PATTERN);
+  return { isClassical, isHistoricalKana };
 }
 
 /** Returns the key under which the dictionary stores a spelling. It has the length of spelling. */

@@ -27,6 +27,8 @@ export type BaseForm =
   | 'perfectBase'
   /** The せ of する and the こ of 来る, which take the し and しか of the classical past. */
   | 'irregularPastBase'
+  /** The ん of ません. */
+  | 'contractedNegative'
   | 'imperative'
   /** Nothing follows. */
   | 'final';
@@ -152,7 +154,8 @@ export const CONJUGATIONS = {
     imperative: 'せ し',
   },
   zu: {
-    final: 'ず ずば ん',
+    final: 'ず ずば',
+    contractedNegative: 'ん',
     terminal: 'ぬ ざる',
     auxiliaryContinuative: 'ざり',
     irrealis: 'ざら',

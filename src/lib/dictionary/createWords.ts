@@ -1,7 +1,7 @@
 import { modernizeReading } from '../japanese/historicalKana';
 import { modernizeKanji } from '../japanese/oldKanji';
 import { expandRepeatMarks } from '../japanese/repeatMarks';
-import { isKana } from '../japanese/scripts';
+import { isKana, isKanji } from '../japanese/scripts';
 import type { AnalysisText } from './analysisText';
 import { listEntryIds, type Match } from './match';
 import { compareReadings, findRubiesInside, substituteRubies } from './rubyAgreement';
@@ -28,6 +28,11 @@ function hasAuthorReading(match: Match, entry: DictionaryEntry): boolean {
   );
 }
 
+function findRelatedSpelling(entry: DictionaryEntry, surface: string): string | undefined {
+  const printedKanji = [...modernizeKanji(surface)].filter(isKanji);
+  return entry.spellings.find(spelling => printedKanji.some(kanji => spelling.includes(kanji)));
+}
+
 function createWord(text: AnalysisText, match: Match, entry: DictionaryEntry | undefined): Word {
   const { start, end, form, inflections, rubyAgreement } = match;
   const surface = text.text.slice(start, end);
@@ -47,7 +52,9 @@ function createWord(text: AnalysisText, match: Match, entry: DictionaryEntry | u
   }
   return {
     ...word,
-    headword: entry.spellings[form.spellingIndex],
+    headword:
+      (match.isHomophone && findRelatedSpelling(entry, surface)) ||
+      entry.spellings[form.spellingIndex],
     reading: entry.reading,
     entry,
     authorReading: hasAuthorReading(match, entry) ? substituteRubies(text, match) : null,

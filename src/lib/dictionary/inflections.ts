@@ -46,6 +46,7 @@ const MID_CLAUSE_TERMINAL_COST = 2.5;
 const FINAL_FORMS: Partial<Record<BaseForm, [cost: number, id?: InflectionId]>> = {
   final: [0],
   teForm: [0],
+  contractedNegative: [0],
   terminal: [0.7],
   adverbial: [1, 'continuative'],
   continuative: [1.8, 'continuative'],

@@ -24,7 +24,8 @@ function explainsRuby(match: Match, ruby: Ruby): boolean {
   return hasEntry(match) && coversRange(match, ruby) && (agreesWithRuby(match) || isSameCompound);
 }
 
-function rankBehind(matches: Match[], leaders: Match[]): Match[] {
+/** Raises the cost of each match above that of the leaders that cover as much text. */
+export function rankBehind(matches: Match[], leaders: Match[]): Match[] {
   return matches.map(match => {
     const leaderCosts = leaders
       .filter(leader => leader.end >= match.end)

@@ -8,12 +8,12 @@ import {
   slicePassage,
   type AnalysisText,
 } from './analysisText';
-import { createCandidates, keepFirstByKey, selectMatches } from './candidates';
-import { buildLattice, findMatchesAt } from './lattice';
-import type { Match } from './match';
+import { createCandidates, selectMatches, trimCandidates } from './candidates';
+import { buildLattice, findMatchesAt, rankBehind } from './lattice';
+import { agreesWithRuby, type Match } from './match';
 import { matchReadings } from './matchReadings';
 import { matchSpellings } from './matchSpellings';
-import { createUnknownMatch } from './matchUnknownWords';
+import { RUBY_BASE_COST, createUnknownMatch } from './matchUnknownWords';
 import { applyRubies } from './rubyAgreement';
 import { listStemQueries } from './stemQueries';
 import type { Dictionary, Passage, ReorderCandidates, WordCandidate } from './types';
@@ -35,7 +35,7 @@ interface RangeRequest {
 const WINDOW_LENGTH_BEFORE = 10;
 const WINDOW_LENGTH_AFTER = 16;
 const STYLE_CONTEXT_LENGTH = 120;
-const MAX_CANDIDATE_COUNT = 12;
+
 const MAX_REORDERED_COUNT = 24;
 
 function prepareText(passage: Passage, range: TextRange): AnalysisText {
@@ -57,10 +57,6 @@ function getWindowRange({ text, rubies = [] }: Passage, offset: number): TextRan
   };
 }
 
-function removeDuplicates(candidates: WordCandidate[]): WordCandidate[] {
-  return keepFirstByKey(candidates, ({ entry, surface }) => String(entry?.id ?? surface));
-}
-
 /** Finds the word that contains offset. The best candidate is first; punctuation has none. */
 export async function lookupWord(
   dictionary: Dictionary,
@@ -78,36 +74,44 @@ export async function lookupWord(
     await createCandidates(dictionary, text, matches.slice(0, MAX_REORDERED_COUNT))
   ).map(candidate => shiftRange(candidate, range.start));
   const hasRuby = passage.rubies?.some(ruby => ruby.start <= offset && offset < ruby.end);
-  return removeDuplicates(
+  return trimCandidates(
     reorderCandidates && !hasRuby
       ? await reorderCandidates(passage, candidates, offset)
       : candidates,
-  ).slice(0, MAX_CANDIDATE_COUNT);
+  );
 }
 
 async function matchWholeText(dictionary: Dictionary, text: AnalysisText): Promise<Match[]> {
-  const { length } = text.text;
-  const queries = listStemQueries(text, 0, length);
-  const spelledMatches = await matchSpellings(dictionary, text, queries, {
-    allowsIncompleteTail: true,
-  });
+  const end = text.text.length;
+  const queries = listStemQueries(text, 0, end);
+  const spelledMatches = (
+    await matchSpellings(dictionary, text, queries, { allowsIncompleteTail: true })
+  )
+    .filter(match => match.end === end)
+    .map(match => applyRubies(text, match));
   const [ruby] = text.rubies;
-  const readingMatches = ruby?.start === 0 ? await matchReadings(dictionary, text, ruby) : [];
-  return [...spelledMatches.map(match => applyRubies(text, match)), ...readingMatches].filter(
-    match => match.end === length,
-  );
+  const homophones = ruby?.start === 0 ? await matchReadings(dictionary, text, ruby) : [];
+  const leaders =
+    spelledMatches.length > 0
+      ? spelledMatches
+      : [createUnknownMatch({ start: 0, end }, RUBY_BASE_COST)];
+  return [
+    ...leaders,
+    ...rankBehind(
+      homophones.filter(match => match.end === end),
+      spelledMatches.filter(agreesWithRuby),
+    ),
+  ];
 }
 
 async function findRangeCandidates(
   dictionary: Dictionary,
   text: AnalysisText,
 ): Promise<WordCandidate[]> {
-  const matches = await matchWholeText(dictionary, text);
-  const unknownMatch = createUnknownMatch({ start: 0, end: text.text.length }, 0);
   return createCandidates(
     dictionary,
     text,
-    matches.length > 0 ? selectMatches(matches, Infinity) : [unknownMatch],
+    selectMatches(await matchWholeText(dictionary, text), Infinity),
   );
 }
 
@@ -141,7 +145,5 @@ export async function lookupRange(
   const candidates = reading
     ? await findCandidatesByReading(dictionary, text, reading)
     : await findRangeCandidates(dictionary, text);
-  return removeDuplicates(candidates)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(candidate => shiftRange(candidate, range.start));
+  return trimCandidates(candidates).map(candidate => shiftRange(candidate, range.start));
 }

@@ -12,6 +12,8 @@ export interface Match extends TextRange {
   inflections: Inflection[];
   cost: number;
   rubyAgreement: RubyAgreement;
+  /** Set if the entry was found by a ruby's reading, not by the printed spelling. */
+  isHomophone?: true;
 }
 
 export function hasEntry(match: Match): boolean {

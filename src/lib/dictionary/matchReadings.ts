@@ -1,4 +1,4 @@
-import { isKana, isKatakana } from '../japanese/scripts';
+import { isKana, isKanji, isKatakana } from '../japanese/scripts';
 import { createAnalysisText, type AnalysisText } from './analysisText';
 import { hasEntry, listEntryIds, type Match } from './match';
 import { matchSpellings } from './matchSpellings';
@@ -10,6 +10,11 @@ export interface ReadingMatch extends Match {
   isRelated: boolean;
 }
 
+interface Relation {
+  sharedKanjiCount: number;
+  hasSharedMeaning: boolean;
+}
+
 const MAX_TAIL_LENGTH = 12;
 const BASE_COST = 12;
 /** How often a word is written in kana says little about how often it is a ruby. */
@@ -17,10 +22,11 @@ const KANA_COST_WEIGHT = 0.6;
 const SHARED_KANJI_BONUS = 5;
 const SHARED_MEANING_BONUS = 4;
 const LOANWORD_BONUS = 4;
-/** An unrelated Sino-Japanese homophone is nearly always a coincidence. */
-const UNRELATED_SINO_JAPANESE_COST = 6;
+/** Sino-Japanese words and single syllables have so many homophones that a match says little. */
+const COINCIDENCE_COST = 6;
 const MIN_MEANING_WORD_LENGTH = 3;
 const MEANING_STEM_LENGTH = 5;
+/** English words, cut to MEANING_STEM_LENGTH, that unrelated meanings share. */
 const GRAMMATICAL_WORDS = new Set([
   'the',
   'and',
@@ -44,24 +50,33 @@ function listMeaningStems(meanings: string[]): string[] {
     .filter(stem => !GRAMMATICAL_WORDS.has(stem));
 }
 
-function getRelationBonus(entry: DictionaryEntry, baseKanji: KanjiDetails[]): number {
+function getRelation(entry: DictionaryEntry, baseKanji: KanjiDetails[]): Relation {
   const spellings = entry.spellings.join('');
-  const sharedKanjiCount = baseKanji.filter(kanji => spellings.includes(kanji.character)).length;
   const kanjiMeanings = new Set(listMeaningStems(baseKanji.flatMap(kanji => kanji.meanings)));
-  const hasSharedMeaning = listMeaningStems(entry.senses.flatMap(sense => sense.glosses)).some(
-    stem => kanjiMeanings.has(stem),
-  );
-  return (
-    (sharedKanjiCount > 0 ? SHARED_KANJI_BONUS + sharedKanjiCount - 1 : 0) +
-    (hasSharedMeaning ? SHARED_MEANING_BONUS : 0)
-  );
+  const entryMeanings = listMeaningStems(entry.senses.flatMap(sense => sense.glosses));
+  return {
+    sharedKanjiCount: baseKanji.filter(kanji => spellings.includes(kanji.character)).length,
+    hasSharedMeaning: entryMeanings.some(stem => kanjiMeanings.has(stem)),
+  };
 }
 
-function getOriginCost(entry: DictionaryEntry, ruby: Ruby, isRelated: boolean): number {
-  if (isKatakana(ruby.reading) && isKatakana(entry.reading)) {
-    return -LOANWORD_BONUS;
-  }
-  return entry.origin === 'sinoJapanese' && !isRelated ? UNRELATED_SINO_JAPANESE_COST : 0;
+/** Returns what the entry's relation to the ruby's base adds to its cost; a close one subtracts. */
+function getRelationCost(
+  entry: DictionaryEntry,
+  ruby: Ruby,
+  { sharedKanjiCount, hasSharedMeaning }: Relation,
+): number {
+  const bonus =
+    (sharedKanjiCount > 0 ? SHARED_KANJI_BONUS + sharedKanjiCount - 1 : 0) +
+    (hasSharedMeaning ? SHARED_MEANING_BONUS : 0) +
+    (isKatakana(ruby.reading) && isKatakana(entry.reading) ? LOANWORD_BONUS : 0);
+  const isSinoJapanese =
+    entry.origin === 'sinoJapanese' || (entry.origin === null && isKanji(entry.spellings[0]));
+  const isLikelyCoincidence =
+    bonus === 0
+      ? isSinoJapanese || entry.reading.length === 1
+      : isSinoJapanese && !hasSharedMeaning && !entry.isCommon && sharedKanjiCount === 1;
+  return (isLikelyCoincidence ? COINCIDENCE_COST : 0) - bonus;
 }
 
 /** Matches the text as if the ruby were printed in place of its base. */
@@ -117,18 +132,14 @@ export async function matchReadings(
     dictionary.getKanji(baseCharacters),
   ]);
   const baseKanji = [...kanji.values()];
-  const bonuses = new Map(
-    [...entries].map(([id, entry]) => [id, getRelationBonus(entry, baseKanji)]),
-  );
   return matches.flatMap(match => {
     const entry = entries.get(match.form?.entryId ?? -1);
     if (!entry) {
       return [];
     }
-    const bonus = bonuses.get(entry.id) ?? 0;
-    const isRelated = bonus > 0;
-    const cost =
-      BASE_COST + match.cost * KANA_COST_WEIGHT - bonus + getOriginCost(entry, ruby, isRelated);
-    return { ...match, cost, isRelated };
+    const relation = getRelation(entry, baseKanji);
+    const cost = BASE_COST + match.cost * KANA_COST_WEIGHT + getRelationCost(entry, ruby, relation);
+    const isRelated = relation.sharedKanjiCount > 0 || relation.hasSharedMeaning;
+    return { ...match, cost, isRelated, isHomophone: true };
   });
 }

@@ -6,13 +6,13 @@ import { getSplitRubyCost } from './rubyAgreement';
 
 const CHARACTER_COST = 20;
 const KANJI_PAIR_COST = 27;
-const RUBY_BASE_COST = 22;
+export const RUBY_BASE_COST = 22;
 const NUMBER_COST = 12;
 
 /** Scripts in which a whole run is one word, with the cost of a run that has no entry. */
 const RUN_COSTS: Record<string, number | undefined> = {
   [SCRIPT_CODES.katakana]: 21,
-  [SCRIPT_CODES.letter]: 15,
+  [SCRIPT_CODES.letter]: 21,
   [SCRIPT_CODES.digit]: 10,
   [SCRIPT_CODES.repeatMark]: 15,
 };

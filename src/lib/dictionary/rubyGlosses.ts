@@ -18,7 +18,7 @@ interface GlossRequest {
 }
 
 /** In occurrences per million words. A word in today's common vocabulary must be rarer still. */
-const MAX_RARE_FREQUENCY = 12;
+const MAX_RARE_FREQUENCY = 25;
 const MAX_RARE_COMMON_FREQUENCY = 2;
 const MIN_KANA_WORD_LENGTH = 4;
 const MAX_GLOSS_LENGTHS: Record<GlossLanguage, number> = { en: 22, ja: 6 };
@@ -33,7 +33,7 @@ export function stripGloss(gloss: string): string {
 }
 
 /** Returns a meaning that fits the ruby position, or null. In Japanese it is a synonym or broader term. */
-export function getShortGloss(sense: Sense, language: GlossLanguage): string | null {
+function getShortGloss(sense: Sense, language: GlossLanguage): string | null {
   const glosses =
     language === 'ja'
       ? [...sense.synonyms, ...sense.broaderTerms].map(({ text }) => text)

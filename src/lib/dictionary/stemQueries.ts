@@ -19,7 +19,7 @@ export interface StemQuery {
   respelling: 'none' | 'historicalKana' | 'voicing';
 }
 
-export const MAX_STEM_LENGTH = 12;
+const MAX_STEM_LENGTH = 12;
 
 const HISTORICAL_KANA_COST = 0.5;
 const MODERN_PROSE_HISTORICAL_KANA_COST = 3;

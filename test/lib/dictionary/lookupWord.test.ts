@@ -74,6 +74,18 @@ describe('boundaries', () => {
     expect(await findBestWord('朝の停車場へ急ぐ。', character)).toMatchObject({ start: 2, end: 5 });
   });
 
+  test.each([
+    ['古い書物の箱', '書', '書物'],
+    ['二三人の客', '二', '二三'],
+    ['今日はいい猫を見た', 'い', 'いい'],
+    ['それはもう遅い', 'も', 'もう'],
+  ])(
+    '%s at %s is %s, not a rarer word that covers more text',
+    async (sentence, pressedText, headword) => {
+      expect((await findBestWord(sentence, pressedText)).headword).toBe(headword);
+    },
+  );
+
   test('pressing an auxiliary finds its verb', async () => {
     expect((await findBestWord('灯は見えざりき。', 'ざ')).headword).toBe('見える');
   });
