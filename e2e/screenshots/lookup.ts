@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
       await openSampleWork(page, '雨やどりの門', language);
       await lookUpText(page, '下人');
       await capture('lookup');
-      await pressButton(page, strings.reading.edit('げにん'));
+      await pressButton(page, strings.reading.formatEditLabel('げにん'));
       await capture('lookup-reading');
       await pressButton(page, strings.reading.apply);
       await selectTab(page, strings.tabs.wikipedia);

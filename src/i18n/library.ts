@@ -54,7 +54,6 @@ const en = {
     empty: 'Long-press and drag across a passage to highlight it.',
     emptyColor: 'No highlights in this colour.',
     showAll: 'Show all',
-    quoteCard: 'Quote card',
   },
 };
 
@@ -111,7 +110,6 @@ const ja: typeof en = {
     empty: '本文を長押ししてなぞると、ハイライトを引けます。',
     emptyColor: 'この色のハイライトはありません。',
     showAll: 'すべて表示',
-    quoteCard: '引用カード',
   },
 };
 

@@ -5,11 +5,11 @@ const en = {
   speak: 'Pronounce',
   reading: {
     label: 'Reading',
-    edit: (reading: string) => `Edit the reading ${reading}`,
+    formatEditLabel: (reading: string) => `Edit the reading ${reading}`,
     add: 'Add reading',
     apply: 'Use this reading',
     invalid: 'Type the reading in kana or romaji.',
-    byAuthor: (reading: string) => `Author’s reading: ${reading}`,
+    formatAuthorReading: (reading: string) => `Author’s reading: ${reading}`,
   },
   status: {
     saved: 'Saved',
@@ -25,16 +25,17 @@ const en = {
   },
   dictionary: {
     noEntry: 'The dictionary has no entry for this exact word.',
-    showAll: (count: number) => `Show all ${count}`,
+    formatShowAll: (count: number) => `Show all ${count}`,
     synonyms: 'Similar',
     broaderTerms: 'A kind of',
     otherCandidates: 'Other matches',
     parts: 'Made up of',
     kanji: 'Kanji',
-    strokes: (strokeCount: number) => `${strokeCount} stroke${strokeCount === 1 ? '' : 's'}`,
+    formatStrokeCount: (strokeCount: number) =>
+      `${strokeCount} stroke${strokeCount === 1 ? '' : 's'}`,
   },
   wikipedia: {
-    noArticle: (headword: string) => `No article for ${headword}`,
+    formatNoArticle: (headword: string) => `No article for ${headword}`,
     searchWeb: 'Search the web',
     disambiguation: 'Several articles have this name.',
     readArticle: 'Read on Wikipedia',
@@ -52,11 +53,11 @@ const ja: typeof en = {
   speak: '発音を聞く',
   reading: {
     label: '読み',
-    edit: reading => `読み「${reading}」を編集`,
+    formatEditLabel: reading => `読み「${reading}」を編集`,
     add: '読みを入力',
     apply: 'この読みにする',
     invalid: 'かなかローマ字で入力してください。',
-    byAuthor: reading => `本文の読み：${reading}`,
+    formatAuthorReading: reading => `本文の読み：${reading}`,
   },
   status: {
     saved: '保存済み',
@@ -72,16 +73,16 @@ const ja: typeof en = {
   },
   dictionary: {
     noEntry: 'この形の見出し語は辞書にありません。',
-    showAll: count => `${count}件すべてを表示`,
+    formatShowAll: count => `${count}件すべてを表示`,
     synonyms: '類語',
     broaderTerms: '上位語',
     otherCandidates: 'ほかの候補',
     parts: '語の構成',
     kanji: '漢字',
-    strokes: strokeCount => `${strokeCount}画`,
+    formatStrokeCount: strokeCount => `${strokeCount}画`,
   },
   wikipedia: {
-    noArticle: headword => `「${headword}」の記事はありません`,
+    formatNoArticle: headword => `「${headword}」の記事はありません`,
     searchWeb: 'ウェブで検索',
     disambiguation: '同じ名前の記事が複数あります。',
     readArticle: 'Wikipediaで読む',

@@ -3,7 +3,7 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import type { ScreenProps } from '../../navigation/routes';
 import { NotFoundPage } from './components/NotFoundPage';
 import { WorkListPage } from './components/WorkListPage';
-import { formatAuthorFacts } from './formatFacts';
+import { formatAuthorFacts } from './formatAuthorFacts';
 
 export function AuthorScreen({ route }: ScreenProps<'Author'>) {
   const { authorId } = route.params;

@@ -8,9 +8,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { recordWorkView } from '../../store/discoverSlice';
 import { DownloadControl } from './components/DownloadControl';
 import { NotFoundPage } from './components/NotFoundPage';
+import { OcrNotice } from './components/OcrNotice';
 import { RelatedWorks } from './components/RelatedWorks';
 import { ShelfActions } from './components/ShelfActions';
-import { OcrNotice, WorkCredits } from './components/WorkCredits';
+import { WorkCredits } from './components/WorkCredits';
 import { WorkHeader } from './components/WorkHeader';
 
 export function WorkDetailScreen({ route }: ScreenProps<'WorkDetail'>) {

@@ -1,18 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { ACTION_DURATION_MS, useShowNotice } from '../../components/Snackbar';
+import { ACTION_DURATION_MS } from '../../components/Snackbar';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { useShowUndoNotice } from '../../hooks/useShowUndoNotice';
 import { useStrings } from '../../hooks/useStrings';
-import { commonStrings } from '../../i18n/common';
 import { libraryStrings } from '../../i18n/library';
 import { deleteDownload, downloadWork } from '../../store/downloadsThunks';
 
 /** Deletes a download only after its undo has lapsed or the screen is left, so that undo works offline. */
 export function useDownloadDeletion() {
   const dispatch = useAppDispatch();
-  const showNotice = useShowNotice();
+  const showUndoNotice = useShowUndoNotice();
   const strings = useStrings(libraryStrings);
-  const { undo } = useStrings(commonStrings);
   const [hiddenWorkId, setHiddenWorkId] = useState<string | null>(null);
   const pendingWorkId = useRef<string | null>(null);
 
@@ -47,10 +46,7 @@ export function useDownloadDeletion() {
     void commitDeletion();
     pendingWorkId.current = workId;
     setHiddenWorkId(workId);
-    showNotice({
-      message: strings.downloadDeleted,
-      action: { label: undo, onPress: () => undoDeletion(workId) },
-    });
+    showUndoNotice(strings.downloadDeleted, () => undoDeletion(workId));
   }
 
   return { hiddenWorkId, requestDeletion };

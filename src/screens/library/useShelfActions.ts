@@ -1,13 +1,10 @@
 import type { IconName } from '../../components/iconPaths';
-import { useShowNotice } from '../../components/Snackbar';
 import type { RowAction } from '../../components/SwipeRow';
-import { useAppDispatch } from '../../hooks/storeHooks';
+import { useShelfChange } from '../../hooks/useShelfChange';
 import { useStrings } from '../../hooks/useStrings';
-import { commonStrings } from '../../i18n/common';
 import { libraryStrings } from '../../i18n/library';
-import type { ReadingState, Shelf } from '../../lib/reading/types';
-import type { AppThunk } from '../../store/createStore';
-import { moveToShelf, removeFromLibrary, updateReadingState } from '../../store/librarySlice';
+import type { Shelf } from '../../lib/reading/types';
+import { moveToShelf, removeFromLibrary } from '../../store/librarySlice';
 
 interface ShelfMove {
   labelKey: keyof (typeof libraryStrings)['en']['actions'];
@@ -26,35 +23,24 @@ const MOVES_BY_SHELF: Record<Shelf, ShelfMove[]> = {
   finished: [{ labelKey: 'readAgain', icon: 'undo', shelf: 'reading' }],
 };
 
-/** Returns a function that lists a work's shelf moves and its removal, each with undo. */
-export function useShelfActions(): (readingState: ReadingState) => RowAction[] {
-  const dispatch = useAppDispatch();
-  const showNotice = useShowNotice();
+/** A work's shelf moves and its removal, each with undo. A work that is on no shelf has none. */
+export function useShelfActions(workId: string, currentShelf: Shelf | undefined): RowAction[] {
   const strings = useStrings(libraryStrings);
-  const { undo } = useStrings(commonStrings);
-
-  return readingState => {
-    const { workId } = readingState;
-
-    async function applyChange(change: AppThunk<Promise<boolean>>, message: string) {
-      if (await dispatch(change)) {
-        const restoreState = () => dispatch(updateReadingState(workId, readingState));
-        showNotice({ message, action: { label: undo, onPress: restoreState } });
-      }
-    }
-
-    return [
-      ...MOVES_BY_SHELF[readingState.shelf].map(({ labelKey, icon, shelf }) => ({
-        label: strings.actions[labelKey],
-        icon,
-        onPress: () =>
-          applyChange(moveToShelf(workId, shelf), strings.formatMoved(strings.segments[shelf])),
-      })),
-      {
-        label: strings.actions.remove,
-        icon: 'closeCircle',
-        onPress: () => applyChange(removeFromLibrary(workId), strings.removed),
-      },
-    ];
-  };
+  const applyChange = useShelfChange(workId);
+  if (currentShelf === undefined) {
+    return [];
+  }
+  return [
+    ...MOVES_BY_SHELF[currentShelf].map(({ labelKey, icon, shelf }) => ({
+      label: strings.actions[labelKey],
+      icon,
+      onPress: () =>
+        applyChange(moveToShelf(workId, shelf), strings.formatMoved(strings.segments[shelf])),
+    })),
+    {
+      label: strings.actions.remove,
+      icon: 'closeCircle',
+      onPress: () => applyChange(removeFromLibrary(workId), strings.removed),
+    },
+  ];
 }

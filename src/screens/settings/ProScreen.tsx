@@ -13,8 +13,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectEntitlement, selectIsPro } from '../../store/planSlice';
 import { BenefitList } from './components/BenefitList';
 import { PurchaseForm } from './components/PurchaseForm';
+import { useBillingActions } from './useBillingActions';
 import { usePlanStatus } from './usePlanStatus';
-import { useStoreActions } from './useStoreActions';
 
 export function ProScreen({ navigation, route }: ScreenProps<'Pro'>) {
   const strings = useStrings(proStrings);
@@ -22,7 +22,7 @@ export function ProScreen({ navigation, route }: ScreenProps<'Pro'>) {
   const { plan, status } = useAppSelector(selectEntitlement);
   const isPro = useAppSelector(selectIsPro);
   const planStatus = usePlanStatus();
-  const { isBusy, purchase, restore, manageSubscription } = useStoreActions();
+  const { isBusy, purchase, restore, manageSubscription } = useBillingActions();
   const isSubscriber = isPro && plan !== 'lifetime';
   const canPurchase = !isPro || isSubscriber;
   const feature = route.params?.feature;

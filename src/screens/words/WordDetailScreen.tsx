@@ -6,7 +6,6 @@ import { BottomSpacer, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StackTitleBar } from '../../components/TitleBar';
 import { findWordById, listOccurrences } from '../../db/wordRepository';
-import { useAppSelector } from '../../hooks/storeHooks';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useStrings } from '../../hooks/useStrings';
 import { wordsStrings } from '../../i18n/words';
@@ -14,8 +13,8 @@ import type { Occurrence, SavedWord } from '../../lib/words/types';
 import { isReadOnlyWord } from '../../lib/words/wordQuota';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Database } from '../../services/Database';
-import { selectIsPro } from '../../store/planSlice';
 import { OccurrenceRow } from './components/OccurrenceRow';
+import { QuoteCardButton } from './components/QuoteCardButton';
 import { WordOverview } from './components/WordOverview';
 import { useDeleteWord } from './useDeleteWord';
 import { useWordQuota } from './useWordQuota';
@@ -23,7 +22,6 @@ import { useWordQuota } from './useWordQuota';
 export function WordDetailScreen({ navigation, route }: ScreenProps<'WordDetail'>) {
   const { wordId } = route.params;
   const strings = useStrings(wordsStrings);
-  const isPro = useAppSelector(selectIsPro);
   const deleteWord = useDeleteWord();
   const { data: quota } = useWordQuota();
   const { data, error, reload } = useDatabaseQuery(
@@ -47,19 +45,9 @@ export function WordDetailScreen({ navigation, route }: ScreenProps<'WordDetail'
     const { workId, position: offset, snippet, length, passage: text } = occurrence;
     const openPassage = () =>
       navigation.navigate('Reader', { workId, passage: { offset, snippet, length } });
-    const openQuoteCard = () =>
-      isPro
-        ? navigation.navigate('QuoteCard', { workId, text })
-        : navigation.navigate('Pro', { feature: 'export' });
     return (
       <OccurrenceRow occurrence={occurrence} onPress={openPassage}>
-        <IconButton
-          icon="share"
-          size="medium"
-          color="foregroundSubtle"
-          label={strings.export.quoteCard}
-          onPress={openQuoteCard}
-        />
+        <QuoteCardButton workId={workId} text={text} />
       </OccurrenceRow>
     );
   }

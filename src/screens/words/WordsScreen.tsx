@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from '../../components/EmptyState';
 import { FindBookState } from '../../components/FindBookState';
@@ -7,6 +7,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { TabTitleBar } from '../../components/TitleBar';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../i18n/common';
 import { wordsStrings } from '../../i18n/words';
@@ -21,6 +22,8 @@ export function WordsScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const hasWords = quota !== undefined && quota.wordCount > 0;
   const isSearching = query !== null;
+  const closeSearch = useCallback(() => setQuery(null), []);
+  useBackButton(isSearching, closeSearch);
 
   return (
     <Screen>

@@ -4,7 +4,7 @@ import { LineIcon } from '../../../components/LineIcon';
 import { RowPressable } from '../../../components/RowPressable';
 import { Typography } from '../../../components/Typography';
 import type { Author } from '../../../lib/catalogue/types';
-import { formatAuthorFacts } from '../formatFacts';
+import { formatAuthorFacts } from '../formatAuthorFacts';
 import { usePushScreen } from '../hooks/usePushScreen';
 
 export function AuthorRow({ author }: { author: Author }) {

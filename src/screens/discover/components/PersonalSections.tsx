@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { RowPressable } from '../../../components/RowPressable';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useShowNotice } from '../../../components/Snackbar';
 import { TextButton } from '../../../components/TextButton';
 import { WorkSummary } from '../../../components/WorkSummary';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { useShowUndoNotice } from '../../../hooks/useShowUndoNotice';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
 import { discoverStrings } from '../../../i18n/discover';
@@ -61,17 +61,14 @@ export function ContinueReading() {
 export function RecentlyViewed() {
   const dispatch = useAppDispatch();
   const strings = useStrings(discoverStrings);
-  const { clear, undo } = useStrings(commonStrings);
-  const showNotice = useShowNotice();
+  const { clear } = useStrings(commonStrings);
+  const showUndoNotice = useShowUndoNotice();
   const workIds = useFocusedSelector(selectViewedWorkIds);
   const works = getWorks(useCatalogue(), workIds);
 
   function clearWorks() {
     dispatch(saveViewedWorkIds([]));
-    showNotice({
-      message: strings.recentlyViewedCleared,
-      action: { label: undo, onPress: () => dispatch(saveViewedWorkIds(workIds)) },
-    });
+    showUndoNotice(strings.recentlyViewedCleared, () => dispatch(saveViewedWorkIds(workIds)));
   }
 
   if (works.length === 0) {

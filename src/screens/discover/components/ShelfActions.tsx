@@ -1,37 +1,19 @@
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
-import { useShowNotice } from '../../../components/Snackbar';
-import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
+import { useAppSelector } from '../../../hooks/storeHooks';
+import { useShelfChange } from '../../../hooks/useShelfChange';
 import { useStrings } from '../../../hooks/useStrings';
-import { commonStrings } from '../../../i18n/common';
 import { discoverStrings } from '../../../i18n/discover';
-import type { AppThunk } from '../../../store/createStore';
-import {
-  moveToShelf,
-  removeFromLibrary,
-  selectReadingState,
-  updateReadingState,
-} from '../../../store/librarySlice';
+import { moveToShelf, removeFromLibrary, selectReadingState } from '../../../store/librarySlice';
 
 const SHELF_ICONS = { daily: 'calendar', setAside: 'archive' } as const;
 const SHELVES = ['daily', 'setAside'] as const;
 
 /** Each button puts the work on its shelf, or takes it off again. */
 export function ShelfActions({ workId }: { workId: string }) {
-  const dispatch = useAppDispatch();
   const strings = useStrings(discoverStrings).shelves;
-  const { undo } = useStrings(commonStrings);
-  const showNotice = useShowNotice();
+  const applyChange = useShelfChange(workId);
   const readingState = useAppSelector(state => selectReadingState(state, workId));
-
-  async function applyChange(change: AppThunk<Promise<boolean>>, message: string) {
-    const revert = readingState
-      ? updateReadingState(workId, readingState)
-      : removeFromLibrary(workId);
-    if (await dispatch(change)) {
-      showNotice({ message, action: { label: undo, onPress: () => dispatch(revert) } });
-    }
-  }
 
   function toggleShelf(shelf: (typeof SHELVES)[number]) {
     if (readingState?.shelf !== shelf) {

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { Hairline } from '../../../components/Hairline';
 import { LineIcon } from '../../../components/LineIcon';
 import { RowPressable } from '../../../components/RowPressable';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useShowNotice } from '../../../components/Snackbar';
 import { Typography } from '../../../components/Typography';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import type { Work } from '../../../lib/catalogue/types';
@@ -40,11 +40,9 @@ function CreditRow({
 
 export function WorkCredits({ work }: { work: Work }) {
   const strings = useStrings(discoverStrings).credits;
-  const showNotice = useShowNotice();
+  const openUrl = useOpenUrl();
   const provider = strings[work.source];
   const inputter = work.source === 'library' ? strings.machineRead : work.inputter;
-  const openSourcePage = () =>
-    Linking.openURL(work.cardUrl).catch(() => showNotice({ message: strings.linkFailed }));
   return (
     <>
       <SectionTitle title={strings.title} />
@@ -54,23 +52,11 @@ export function WorkCredits({ work }: { work: Work }) {
       {work.source === 'archive' && (
         <CreditRow label={strings.proofreader} value={work.proofreader || strings.notRecorded} />
       )}
-      <RowPressable role="link" onPress={openSourcePage}>
+      <RowPressable role="link" onPress={() => openUrl(work.cardUrl)}>
         <CreditRow label={provider.label} value={provider.name}>
           <LineIcon name="external" size="small" color="foregroundSubtle" />
         </CreditRow>
       </RowPressable>
     </>
-  );
-}
-
-export function OcrNotice() {
-  const strings = useStrings(discoverStrings);
-  return (
-    <View className="mt-2 flex-row gap-2">
-      <LineIcon name="info" size="small" color="foregroundMuted" />
-      <Typography variant="caption" color="foregroundMuted" className="flex-1">
-        {strings.ocrNotice}
-      </Typography>
-    </View>
   );
 }

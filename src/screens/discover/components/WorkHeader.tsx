@@ -11,8 +11,8 @@ import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import { formatCount } from '../../../i18n/formats';
+import { joinFacts } from '../../../i18n/joinFacts';
 import type { Work } from '../../../lib/catalogue/types';
-import { joinFacts } from '../formatFacts';
 import { usePushScreen } from '../hooks/usePushScreen';
 import { useWorkFacts } from '../hooks/useWorkFacts';
 

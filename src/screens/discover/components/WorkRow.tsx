@@ -8,9 +8,9 @@ import { WorkSummary } from '../../../components/WorkSummary';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
+import { joinFacts } from '../../../i18n/joinFacts';
 import type { Work } from '../../../lib/catalogue/types';
 import { getEra, getLengthBand } from '../../../lib/catalogue/workFacts';
-import { joinFacts } from '../formatFacts';
 import { usePushScreen } from '../hooks/usePushScreen';
 import { useWorkFacts } from '../hooks/useWorkFacts';
 

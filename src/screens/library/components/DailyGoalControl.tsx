@@ -25,11 +25,13 @@ export function DailyGoalControl({ readingState }: { readingState: ReadingState 
   return (
     <>
       <View className="flex-row items-center gap-2 px-gutter pb-4">
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible className="flex-1">
           <Typography variant="caption" font="semibold" color="foregroundSubtle">
             {strings.title}
           </Typography>
-          <Typography variant="statement">{formatCharCount(dailyGoalChars)}</Typography>
+          <Typography aria-live="polite" variant="statement">
+            {formatCharCount(dailyGoalChars)}
+          </Typography>
           <Typography variant="caption" color="foregroundSubtle">
             {strings.formatEstimate(formatDuration(minuteCount))}
           </Typography>

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Hairline } from '../../../components/Hairline';
-import { IconButton } from '../../../components/IconButton';
 import { SwipeRow } from '../../../components/SwipeRow';
 import { Typography } from '../../../components/Typography';
-import { useAppSelector } from '../../../hooks/storeHooks';
 import { useDeleteHighlight } from '../../../hooks/useDeleteHighlight';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
 import { formats } from '../../../i18n/formats';
-import { libraryStrings } from '../../../i18n/library';
+import { joinFacts } from '../../../i18n/joinFacts';
 import type { Highlight } from '../../../lib/reading/types';
-import { selectIsPro } from '../../../store/planSlice';
 import { highlightColors } from '../../../theme/tokens';
+import { QuoteCardButton } from '../../words/components/QuoteCardButton';
 
-export function HighlightRow({ highlight }: { highlight: Highlight }) {
+export const HighlightRow = memo(function Row({ highlight }: { highlight: Highlight }) {
   const { id, workId, start, end, snippet, text, color, note, createdAt } = highlight;
   const navigation = useNavigation();
-  const { quoteCard } = useStrings(libraryStrings).highlights;
   const strings = useStrings(commonStrings);
   const { formatDate } = useStrings(formats);
-  const isPro = useAppSelector(selectIsPro);
   const deleteHighlight = useDeleteHighlight();
 
   const openPassage = () =>
@@ -28,10 +25,6 @@ export function HighlightRow({ highlight }: { highlight: Highlight }) {
       workId,
       passage: { offset: start, snippet, length: end - start },
     });
-  const openQuoteCard = () =>
-    isPro
-      ? navigation.navigate('QuoteCard', { workId, text })
-      : navigation.navigate('Pro', { feature: 'export' });
 
   return (
     <>
@@ -48,13 +41,7 @@ export function HighlightRow({ highlight }: { highlight: Highlight }) {
         ]}
         accessory={
           <View className="pr-2">
-            <IconButton
-              icon="share"
-              size="medium"
-              color="foregroundSubtle"
-              label={quoteCard}
-              onPress={openQuoteCard}
-            />
+            <QuoteCardButton workId={workId} text={text} />
           </View>
         }
       >
@@ -73,7 +60,7 @@ export function HighlightRow({ highlight }: { highlight: Highlight }) {
               </Typography>
             )}
             <Typography variant="caption" color="foregroundSubtle">
-              {`${strings.highlightColors[color]} · ${formatDate(createdAt)}`}
+              {joinFacts([strings.highlightColors[color], formatDate(createdAt)])}
             </Typography>
           </View>
         </View>
@@ -81,4 +68,4 @@ export function HighlightRow({ highlight }: { highlight: Highlight }) {
       <Hairline />
     </>
   );
-}
+});

@@ -21,10 +21,9 @@ export function LibraryRow({ onDeleteDownload, ...progress }: LibraryRowProps) {
   const navigation = useNavigation();
   const strings = useStrings(libraryStrings).actions;
   const { moreActions } = useStrings(commonStrings);
-  const listShelfActions = useShelfActions();
+  const shelfActions = useShelfActions(workId, readingState?.shelf);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const shelfActions = readingState ? listShelfActions(readingState) : [];
   const deleteActions: RowAction[] = download
     ? [
         {
@@ -66,7 +65,8 @@ export function LibraryRow({ onDeleteDownload, ...progress }: LibraryRowProps) {
       </SwipeRow>
       <Hairline />
       <WorkMenuSheet
-        workId={workId}
+        title={progress.work.title}
+        readingState={readingState}
         actions={[detailAction, ...shelfActions, ...deleteActions]}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -2,23 +2,27 @@ import { ScrollView } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
 import type { RowAction } from '../../../components/SwipeRow';
-import { useAppSelector } from '../../../hooks/storeHooks';
-import { useCatalogue } from '../../../hooks/useCatalogue';
-import { selectReadingState } from '../../../store/librarySlice';
+import type { ReadingState } from '../../../lib/reading/types';
 import { DailyGoalControl } from './DailyGoalControl';
 
 interface WorkMenuSheetProps {
-  workId: string;
+  title: string;
+  readingState?: ReadingState;
   actions: RowAction[];
   isOpen: boolean;
   onClose(): void;
 }
 
 /** Every action of a Library row, for those who do not swipe. */
-export function WorkMenuSheet({ workId, actions, isOpen, onClose }: WorkMenuSheetProps) {
-  const readingState = useAppSelector(state => selectReadingState(state, workId));
+export function WorkMenuSheet({
+  title,
+  readingState,
+  actions,
+  isOpen,
+  onClose,
+}: WorkMenuSheetProps) {
   return (
-    <BottomSheet title={useCatalogue().getWork(workId)?.title} isOpen={isOpen} onClose={onClose}>
+    <BottomSheet title={title} isOpen={isOpen} onClose={onClose}>
       <ScrollView>
         {readingState?.shelf === 'daily' && <DailyGoalControl readingState={readingState} />}
         {actions.map(action => (

@@ -33,7 +33,7 @@ export function KanjiSection({ kanji }: { kanji: KanjiDetails[] }) {
             <View className="flex-1">
               <Typography>{details.meanings.slice(0, MAX_MEANING_COUNT).join(', ')}</Typography>
               <Typography variant="caption" color="foregroundSubtle">
-                {`${formatReadings(details)} · ${strings.strokes(details.strokeCount)}`}
+                {`${formatReadings(details)} · ${strings.formatStrokeCount(details.strokeCount)}`}
               </Typography>
             </View>
           </View>

@@ -26,7 +26,7 @@ export function LookupHeader({ lookup: { word, selectRange } }: { lookup: Lookup
       <WordHeading word={word}>
         {!isEditing && (
           <RowPressable
-            aria-label={word.reading ? strings.edit(word.reading) : strings.add}
+            aria-label={word.reading ? strings.formatEditLabel(word.reading) : strings.add}
             onPress={() => setEditedWord(word)}
             className="min-h-touchTarget min-w-touchTarget shrink flex-row items-center gap-1.5"
           >
@@ -38,7 +38,7 @@ export function LookupHeader({ lookup: { word, selectRange } }: { lookup: Lookup
         )}
         {word.authorReading !== null && (
           <Typography color="foregroundMuted" className="shrink">
-            {strings.byAuthor(word.authorReading)}
+            {strings.formatAuthorReading(word.authorReading)}
           </Typography>
         )}
       </WordHeading>

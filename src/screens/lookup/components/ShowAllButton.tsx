@@ -4,10 +4,10 @@ import { useStrings } from '../../../hooks/useStrings';
 import { lookupStrings } from '../../../i18n/lookup';
 
 export function ShowAllButton({ count, onPress }: { count: number; onPress(): void }) {
-  const { showAll } = useStrings(lookupStrings).dictionary;
+  const { formatShowAll } = useStrings(lookupStrings).dictionary;
   return (
     <View className="items-start">
-      <TextButton label={showAll(count)} onPress={onPress} />
+      <TextButton label={formatShowAll(count)} onPress={onPress} />
     </View>
   );
 }

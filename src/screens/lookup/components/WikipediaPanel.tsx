@@ -68,7 +68,7 @@ function OnlineWikipedia({ lookup, selectTab }: LookupPanelProps) {
   ) : (
     <EmptyState
       icon="search"
-      message={strings.noArticle(headword)}
+      message={strings.formatNoArticle(headword)}
       action={{ label: strings.searchWeb, onPress: () => selectTab('web') }}
     />
   );

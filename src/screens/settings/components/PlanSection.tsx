@@ -10,8 +10,8 @@ import { proStrings } from '../../../i18n/pro';
 import { settingsStrings } from '../../../i18n/settings';
 import { selectIsPro } from '../../../store/planSlice';
 import { usePalette } from '../../../theme/ThemeScope';
+import { useBillingActions } from '../useBillingActions';
 import { usePlanStatus } from '../usePlanStatus';
-import { useStoreActions } from '../useStoreActions';
 
 export function PlanSection() {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function PlanSection() {
   const { pro } = useStrings(commonStrings);
   const palette = usePalette();
   const isPro = useAppSelector(selectIsPro);
-  const { isBusy, restore } = useStoreActions();
+  const { isBusy, restore } = useBillingActions();
   return (
     <>
       <SectionTitle title={strings.planSection} />

@@ -6,6 +6,7 @@ import { Typography } from '../../../components/Typography';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useStrings } from '../../../hooks/useStrings';
 import { formats } from '../../../i18n/formats';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { wordsStrings } from '../../../i18n/words';
 import { getOccurrenceExcerpt } from '../../../lib/words/occurrences';
 import type { Occurrence } from '../../../lib/words/types';
@@ -29,7 +30,7 @@ export function OccurrenceRow(props: PropsWithChildren<OccurrenceRowProps>) {
         <RowPressable onPress={onPress} className="flex-1 gap-1 py-3 pl-gutter pr-2.5">
           <MarkedExcerpt excerpt={getOccurrenceExcerpt(occurrence)} />
           <Typography variant="caption" color="foregroundSubtle">
-            {[...source, formatDate(occurrence.metAt)].join(' · ')}
+            {joinFacts([...source, formatDate(occurrence.metAt)])}
           </Typography>
         </RowPressable>
         {children}

@@ -17,13 +17,14 @@ export function UsageMeter({ quota: { wordCount, wordLimit } }: { quota: WordQuo
   if (wordLimit === null) {
     return (
       <Typography variant="caption" color="foregroundSubtle" className="px-gutter pb-1">
-        {strings.total(wordCount)}
+        {strings.formatTotal(wordCount)}
       </Typography>
     );
   }
   const isOverLimit = wordCount > wordLimit;
-  const countLabel = wordCount === wordLimit ? strings.limitReached : strings.ofLimit(wordCount);
-  const label = isOverLimit ? strings.total(wordCount) : countLabel;
+  const countLabel =
+    wordCount === wordLimit ? strings.limitReached : strings.formatLimitedTotal(wordCount);
+  const label = isOverLimit ? strings.formatTotal(wordCount) : countLabel;
   return (
     <View className="px-gutter pb-2">
       <View className="flex-row items-center gap-3">

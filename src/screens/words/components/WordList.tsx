@@ -36,7 +36,7 @@ export function WordList({ quota, query, onClearQuery }: WordListProps) {
   const noResults = query ? (
     <EmptyState
       icon="search"
-      message={strings.noResults(query)}
+      message={strings.formatNoResults(query)}
       action={{ label: strings.clearSearch, onPress: onClearQuery }}
     />
   ) : null;

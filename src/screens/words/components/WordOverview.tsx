@@ -6,6 +6,7 @@ import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useServices } from '../../../hooks/useServices';
 import { useLanguage, useStrings } from '../../../hooks/useStrings';
 import { formats } from '../../../i18n/formats';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { wordsStrings } from '../../../i18n/words';
 import { findEntries } from '../../../lib/dictionary/findEntries';
 import type { SavedWord } from '../../../lib/words/types';
@@ -39,7 +40,10 @@ function WordMeaning({ word }: { word: SavedWord }) {
 export function WordOverview({ word, isReadOnly }: { word: SavedWord; isReadOnly: boolean }) {
   const strings = useStrings(wordsStrings);
   const { formatDate } = useStrings(formats);
-  const facts = [strings.formatCounts(word), strings.detail.firstMet(formatDate(word.firstMetAt))];
+  const facts = [
+    strings.formatCounts(word),
+    strings.detail.formatFirstMet(formatDate(word.firstMetAt)),
+  ];
   return (
     <>
       <WordHeading word={word}>
@@ -51,7 +55,7 @@ export function WordOverview({ word, isReadOnly }: { word: SavedWord; isReadOnly
       </WordHeading>
       <View className="gap-3 px-gutter pt-1">
         <Typography variant="caption" color="foregroundSubtle">
-          {(isReadOnly ? [...facts, strings.readOnly] : facts).join(' · ')}
+          {joinFacts([...facts, isReadOnly && strings.readOnly])}
         </Typography>
         <WordMeaning word={word} />
       </View>

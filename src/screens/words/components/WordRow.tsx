@@ -7,6 +7,7 @@ import { SwipeRow, type RowAction } from '../../../components/SwipeRow';
 import { Typography } from '../../../components/Typography';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { wordsStrings } from '../../../i18n/words';
 import type { SavedWord } from '../../../lib/words/types';
 import { WordLines } from '../../lookup/components/WordLines';
@@ -22,7 +23,6 @@ function WordRowView({ word, isReadOnly }: { word: SavedWord; isReadOnly: boolea
     isDestructive: true,
     onPress: () => deleteWord(word),
   };
-  const counts = strings.formatCounts(word);
   return (
     <>
       <SwipeRow
@@ -33,7 +33,7 @@ function WordRowView({ word, isReadOnly }: { word: SavedWord; isReadOnly: boolea
         <View className="flex-row items-center gap-3 px-gutter py-2.5">
           <WordLines word={word}>
             <Typography variant="caption" color="foregroundSubtle">
-              {isReadOnly ? `${counts} · ${strings.readOnly}` : counts}
+              {joinFacts([strings.formatCounts(word), isReadOnly && strings.readOnly])}
             </Typography>
           </WordLines>
           <LineIcon name="chevronRight" size="medium" color="foregroundSubtle" />

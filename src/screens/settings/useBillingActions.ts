@@ -8,7 +8,7 @@ import type { ProductId } from '../../lib/plan/types';
 import { purchaseProduct, restorePurchases } from '../../store/planSlice';
 
 /** The calls to the app store, one at a time, each ending in a notice of its outcome. */
-export function useStoreActions() {
+export function useBillingActions() {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const showNotice = useShowNotice();
