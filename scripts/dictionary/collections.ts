@@ -27,7 +27,7 @@ export function addCount<Key>(counts: Map<Key, number>, key: Key, amount = 1): v
 }
 
 export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 /** Returns the items in descending order of score; equal items keep their order. */
