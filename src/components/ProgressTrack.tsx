@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from '../lib/math/clamp';
 
 interface ProgressTrackProps {
   /** From 0 to 1. */
@@ -8,7 +9,7 @@ interface ProgressTrackProps {
 }
 
 export function ProgressTrack({ fraction, label, isAccented }: ProgressTrackProps) {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

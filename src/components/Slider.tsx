@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { clamp } from '../lib/math/clamp';
 import { shadows } from '../theme/tokens';
 
 const THUMB_SIZE = 24;
@@ -38,7 +39,7 @@ export function Slider(props: PropsWithChildren<SliderProps>) {
 
   function snapValue(rawValue: number): number {
     const steppedValue = min + Math.round((rawValue - min) / step) * step;
-    return Number(Math.min(max, Math.max(min, steppedValue)).toFixed(4));
+    return Number(clamp(steppedValue, min, max).toFixed(4));
   }
 
   function getValueAt(x: number): number {

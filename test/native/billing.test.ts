@@ -1,4 +1,5 @@
 import './support/setUpBilling';
+import { flushPromises } from './support/flushPromises';
 import {
   answerNextRequest,
   buildNativeProduct,
@@ -12,8 +13,6 @@ import { PHONE_PLATFORMS, setPlatform } from './support/platform';
 
 import { STORE_PRODUCT_IDS } from '../../src/config';
 import { createBilling } from '../../src/native/billing';
-
-const flushPromises = () => new Promise(setImmediate);
 
 describe.each(PHONE_PLATFORMS)('on %s', platform => {
   beforeEach(() => {

@@ -1,4 +1,5 @@
 import './support/nativeAudio';
+import { flushPromises } from './support/flushPromises';
 import { nativeVoice } from './support/nativeSpeech';
 
 import { DeviceEventEmitter, PermissionsAndroid } from 'react-native';
@@ -7,7 +8,6 @@ import { createSpeechRecognizer } from '../../src/native/speechRecognizer';
 import { PHONE_PLATFORMS, type PhonePlatform, setPlatform } from './support/platform';
 
 const recognizer = createSpeechRecognizer();
-const flushPromises = () => new Promise(setImmediate);
 const emitEvent = (name: string, payload?: object) => DeviceEventEmitter.emit(name, payload);
 let cancelRecognition = () => {};
 

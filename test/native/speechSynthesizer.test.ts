@@ -1,3 +1,4 @@
+import { flushPromises } from './support/flushPromises';
 import { nativeAudio } from './support/nativeAudio';
 import { nativeTts } from './support/nativeSpeech';
 
@@ -7,8 +8,6 @@ import { createMediaSession } from '../../src/native/mediaSession';
 import { createSpeechSynthesizer } from '../../src/native/speechSynthesizer';
 import type { SpeechSynthesizer } from '../../src/services/SpeechSynthesizer';
 import { PHONE_PLATFORMS, setPlatform } from './support/platform';
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function enqueueText(synthesizer: SpeechSynthesizer, rate = 1) {
   const request = { text: '雨。', voiceId: 'a', rate, onProgress: jest.fn(), onEnd: jest.fn() };

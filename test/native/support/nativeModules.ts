@@ -10,7 +10,7 @@ export const nativeBackgroundTimer = registerNativeModule('RNBackgroundTimer', {
   setTimeout: jest.fn<void, [timerId: number, delayMs: number]>(),
 });
 
-export const nativeNetInfo = registerNativeModule('RNCNetInfo', {
+registerNativeModule('RNCNetInfo', {
   ...createEmitterMethods(),
   configure: jest.fn(),
   getCurrentState: jest.fn(async () => ({ type: 'wifi', isConnected: true, details: {} })),

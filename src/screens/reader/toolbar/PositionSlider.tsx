@@ -6,6 +6,7 @@ import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useStrings } from '../../../hooks/useStrings';
 import { formats } from '../../../i18n/formats';
 import { readerStrings } from '../../../i18n/reader';
+import { clamp } from '../../../lib/math/clamp';
 import {
   findContentsEntry,
   listChapterMarks,
@@ -38,7 +39,7 @@ export function PositionSlider() {
   const currentOffset = useNavigatorState(state => state.offset);
   const [draggedOffset, setDraggedOffset] = useState<number | null>(null);
   const { index } = storedWork;
-  const offset = Math.min(Math.max(0, draggedOffset ?? currentOffset), index.bodyEnd);
+  const offset = clamp(draggedOffset ?? currentOffset, 0, index.bodyEnd);
   const minutesLeft = useMinutesLeft(offset);
   const entry = entries && findContentsEntry(entries, offset);
   const percentText = `${getWholePercent(index, offset)}%`;
