@@ -53,10 +53,6 @@ for (const [fileName, source] of Object.entries(FONT_SOURCES)) {
 for (const [fileName, source] of Object.entries(DATA_SOURCES)) {
   const sourcePath = path.join(ROOT_DIRECTORY, source);
   const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
-  if (!existsSync(sourcePath)) {
-    console.warn(`${source} does not exist; ${fileName} was not generated.`);
-    continue;
-  }
   updateFile(sourcePath, outputPath, source.endsWith('.gz') ? gunzipSync : undefined);
   // Android versions and verifies its installed copy with this checksum.
   updateFile(outputPath, `${outputPath}.sha256`, computeChecksum);
