@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import { RunBuilder } from './draw/RunBuilder';
 import { LENGTH_TOLERANCE } from './lengths';
 import { getBottom, getRight } from './rects';
@@ -52,7 +53,7 @@ export class LineGap {
   reserveArea(strip: Rect, base: Rect, requestedLength: number) {
     const length = Math.min(strip.height, requestedLength);
     const centredTop = base.y + (base.height - length) / 2;
-    const top = Math.max(strip.y, Math.min(centredTop, getBottom(strip) - length));
+    const top = clamp(centredTop, strip.y, getBottom(strip) - length);
     this.occupiedRects.push({ ...strip, y: top, height: length });
     return { x: strip.x + strip.width / 2, top, length };
   }
