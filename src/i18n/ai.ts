@@ -14,7 +14,8 @@ const en = {
     'The AI reads this passage to explain the word. Answers you have already opened stay free.',
   explainMeaning: 'Explain the meaning here',
   onDevice: 'On this device',
-  remainingExplanations: (count: number) => `${count} of ${FREE_EXPLANATIONS_PER_DAY} left today`,
+  formatRemainingExplanations: (count: number) =>
+    `${count} of ${FREE_EXPLANATIONS_PER_DAY} left today`,
   notCounted: 'This answer was not counted.',
   failed: 'The AI could not answer. Nothing was counted.',
   limit: {
@@ -50,7 +51,8 @@ const ja: typeof en = {
     'AIが前後の文を読んで、この言葉を解説します。一度開いた解説は、何度でも見られます。',
   explainMeaning: 'この文での意味を調べる',
   onDevice: 'この端末で処理',
-  remainingExplanations: count => `今日はあと${count}回（1日${FREE_EXPLANATIONS_PER_DAY}回まで）`,
+  formatRemainingExplanations: count =>
+    `今日はあと${count}回（1日${FREE_EXPLANATIONS_PER_DAY}回まで）`,
   notCounted: 'この解説は回数に数えていません。',
   failed: '解説を作れませんでした。回数は減っていません。',
   limit: {

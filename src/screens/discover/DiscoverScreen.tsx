@@ -9,7 +9,7 @@ import { discoverStrings } from '../../i18n/discover';
 import { DiscoverSections } from './components/DiscoverSections';
 import { SearchControls } from './components/SearchControls';
 import { SearchResults } from './components/SearchResults';
-import { useWorkSearch } from './hooks/useWorkSearch';
+import { useWorkSearch } from './useWorkSearch';
 
 /** Below these window heights the title gives its room to the content. */
 const MIN_HEIGHT_FOR_TITLE = 400;

@@ -3,9 +3,9 @@ import { Hairline } from '../../../components/Hairline';
 import { LineIcon } from '../../../components/LineIcon';
 import { RowPressable } from '../../../components/RowPressable';
 import { Typography } from '../../../components/Typography';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import type { Author } from '../../../lib/catalogue/types';
 import { formatAuthorFacts } from '../formatAuthorFacts';
-import { usePushScreen } from '../hooks/usePushScreen';
 
 export function AuthorRow({ author }: { author: Author }) {
   const { openAuthor } = usePushScreen();

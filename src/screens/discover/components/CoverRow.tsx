@@ -3,10 +3,10 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { BookCover } from '../../../components/BookCover';
 import { RowPressable } from '../../../components/RowPressable';
 import { Typography } from '../../../components/Typography';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { Work } from '../../../lib/catalogue/types';
 import { coverWidths } from '../../../theme/tokens';
-import { usePushScreen } from '../hooks/usePushScreen';
 
 export const COVER_ROW_WORK_COUNT = 10;
 

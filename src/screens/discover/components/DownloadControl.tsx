@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { Typography } from '../../../components/Typography';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
 import { discoverStrings } from '../../../i18n/discover';
@@ -13,7 +14,6 @@ import { recordWorkView } from '../../../store/discoverSlice';
 import { selectDownload } from '../../../store/downloadsSlice';
 import { cancelDownload, downloadWork } from '../../../store/downloadsThunks';
 import { moveToShelf, selectReadingState } from '../../../store/librarySlice';
-import { usePushScreen } from '../hooks/usePushScreen';
 
 interface DownloadControlProps {
   work: Work;

@@ -11,7 +11,7 @@ import { discoverStrings } from '../../../i18n/discover';
 import { formatCount } from '../../../i18n/formats';
 import { FILTER_VALUES, type FilterName } from '../../../lib/catalogue/facets';
 import type { Filters } from '../../../lib/catalogue/types';
-import type { WorkSearch } from '../hooks/useWorkSearch';
+import type { WorkSearch } from '../useWorkSearch';
 
 type FilterValue = Filters[FilterName][number];
 

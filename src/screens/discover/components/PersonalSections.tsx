@@ -7,6 +7,7 @@ import { WorkSummary } from '../../../components/WorkSummary';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useShowUndoNotice } from '../../../hooks/useShowUndoNotice';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../i18n/common';
@@ -16,8 +17,7 @@ import type { Work } from '../../../lib/catalogue/types';
 import type { RootState } from '../../../store/createStore';
 import { saveViewedWorkIds, selectViewedWorkIds } from '../../../store/discoverSlice';
 import { selectReadingStates } from '../../../store/librarySlice';
-import { usePushScreen } from '../hooks/usePushScreen';
-import { useWorkFacts } from '../hooks/useWorkFacts';
+import { useWorkFacts } from '../useWorkFacts';
 import { CoverRow } from './CoverRow';
 
 function selectCurrentReadingState(state: RootState) {

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import {
@@ -10,7 +11,6 @@ import {
   pickDistinctWorks,
 } from '../../../lib/catalogue/editions';
 import type { Work } from '../../../lib/catalogue/types';
-import { usePushScreen } from '../hooks/usePushScreen';
 import { COVER_ROW_WORK_COUNT, CoverRow } from './CoverRow';
 import { SeeAllTitle } from './SeeAllTitle';
 import { WorkRow } from './WorkRow';

@@ -9,7 +9,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import { FILTER_NAMES, type FilterName } from '../../../lib/catalogue/facets';
 import { selectIsOnline } from '../../../store/deviceSlice';
-import type { WorkSearch } from '../hooks/useWorkSearch';
+import type { WorkSearch } from '../useWorkSearch';
 import { FilterSheet } from './FilterSheet';
 
 function OfflineBanner() {

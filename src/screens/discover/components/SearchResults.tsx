@@ -11,7 +11,7 @@ import { discoverStrings } from '../../../i18n/discover';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { getWorks } from '../../../lib/catalogue/editions';
 import type { Work } from '../../../lib/catalogue/types';
-import type { WorkSearch } from '../hooks/useWorkSearch';
+import type { WorkSearch } from '../useWorkSearch';
 import { AuthorRow } from './AuthorRow';
 import { WorkRow } from './WorkRow';
 

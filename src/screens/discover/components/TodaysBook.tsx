@@ -5,6 +5,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Typography } from '../../../components/Typography';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useStrings } from '../../../hooks/useStrings';
 import { useToday } from '../../../hooks/useToday';
 import { discoverStrings } from '../../../i18n/discover';
@@ -12,8 +13,7 @@ import { formats } from '../../../i18n/formats';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { getDailyBooks } from '../../../lib/catalogue/todaysBook';
 import { shadows } from '../../../theme/tokens';
-import { usePushScreen } from '../hooks/usePushScreen';
-import { useWorkFacts } from '../hooks/useWorkFacts';
+import { useWorkFacts } from '../useWorkFacts';
 import { COVER_ROW_WORK_COUNT, CoverRow } from './CoverRow';
 import { DownloadControl } from './DownloadControl';
 

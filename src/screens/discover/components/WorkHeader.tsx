@@ -8,13 +8,13 @@ import { StatRow } from '../../../components/StatRow';
 import { Typography } from '../../../components/Typography';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import { formatCount } from '../../../i18n/formats';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { Work } from '../../../lib/catalogue/types';
-import { usePushScreen } from '../hooks/usePushScreen';
-import { useWorkFacts } from '../hooks/useWorkFacts';
+import { useWorkFacts } from '../useWorkFacts';
 
 const MAX_LARGE_TITLE_LENGTH = 12;
 /** A longer title and subtitle go below the cover. */

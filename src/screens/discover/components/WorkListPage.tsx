@@ -2,7 +2,7 @@ import { Screen } from '../../../components/Screen';
 import { StackTitleBar } from '../../../components/TitleBar';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
-import { useWorkSearch } from '../hooks/useWorkSearch';
+import { useWorkSearch } from '../useWorkSearch';
 import { SearchControls } from './SearchControls';
 import { SearchResults } from './SearchResults';
 

@@ -6,13 +6,13 @@ import { RowPressable } from '../../../components/RowPressable';
 import { Typography } from '../../../components/Typography';
 import { WorkSummary } from '../../../components/WorkSummary';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { usePushScreen } from '../../../hooks/usePushScreen';
 import { useStrings } from '../../../hooks/useStrings';
 import { discoverStrings } from '../../../i18n/discover';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { Work } from '../../../lib/catalogue/types';
 import { getEra, getLengthBand } from '../../../lib/catalogue/workFacts';
-import { usePushScreen } from '../hooks/usePushScreen';
-import { useWorkFacts } from '../hooks/useWorkFacts';
+import { useWorkFacts } from '../useWorkFacts';
 
 interface WorkRowProps {
   work: Work;

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import type { AnswerItem, GlossedPhrase } from '../../../lib/ai/types';
 import { MarkedExcerpt } from '../components/MarkedExcerpt';
-import { ExampleRow, WorkRow } from './SourceRows';
+import { ExampleRow, SourceWorkRow } from './SourceRows';
 
 function Term({ text, reading, detail }: Extract<AnswerItem, { kind: 'term' }>) {
   return (
@@ -60,6 +60,6 @@ export function AnswerItemView({ item }: { item: AnswerItem }) {
     case 'example':
       return <ExampleRow example={item} />;
     case 'work':
-      return <WorkRow workId={item.workId} detail={item.detail} />;
+      return <SourceWorkRow workId={item.workId} detail={item.detail} />;
   }
 }

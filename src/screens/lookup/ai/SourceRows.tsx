@@ -1,13 +1,12 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { LineIcon } from '../../../components/LineIcon';
 import { RowPressable } from '../../../components/RowPressable';
 import { Typography } from '../../../components/Typography';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { usePushScreen } from '../../../hooks/usePushScreen';
+import { joinFacts } from '../../../i18n/joinFacts';
 import type { Example } from '../../../lib/ai/types';
-import type { StackParams } from '../../../navigation/routes';
-import { usePushScreen } from '../../discover/hooks/usePushScreen';
 import { useReader } from '../../reader/ReaderContext';
 import { MarkedExcerpt } from '../components/MarkedExcerpt';
 
@@ -34,7 +33,7 @@ function SourceRow({
 
 /** Opens the example's page without moving the reading position of either work. */
 export function ExampleRow({ example: { workId, anchor, excerpt } }: { example: Example }) {
-  const navigation = useNavigation();
+  const { openReader } = usePushScreen();
   const reader = useReader();
   const work = useCatalogue().getWork(workId);
   const length = excerpt.end - excerpt.start;
@@ -43,27 +42,29 @@ export function ExampleRow({ example: { workId, anchor, excerpt } }: { example: 
     if (workId === reader.work.id) {
       reader.closeLookup();
       reader.visitPassage({ start: anchor.offset, end: anchor.offset + length });
-    } else if (navigation.isFocused()) {
-      const params: StackParams['Reader'] = { workId, passage: { ...anchor, length } };
-      navigation.dispatch(StackActions.push('Reader', params));
+    } else {
+      openReader(workId, { ...anchor, length });
     }
   }
 
   return (
     work && (
-      <SourceRow caption={`${work.title} · ${work.authorName}`} onPress={openExample}>
+      <SourceRow caption={joinFacts([work.title, work.authorName])} onPress={openExample}>
         <MarkedExcerpt excerpt={excerpt} />
       </SourceRow>
     )
   );
 }
 
-export function WorkRow({ workId, detail }: { workId: string; detail: string }) {
+export function SourceWorkRow({ workId, detail }: { workId: string; detail: string }) {
   const { openWorkDetail } = usePushScreen();
   const work = useCatalogue().getWork(workId);
   return (
     work && (
-      <SourceRow caption={`${work.authorName} · ${detail}`} onPress={() => openWorkDetail(workId)}>
+      <SourceRow
+        caption={joinFacts([work.authorName, detail])}
+        onPress={() => openWorkDetail(workId)}
+      >
         <Typography variant="quotation" accessibilityLanguage="ja" numberOfLines={2}>
           {`${work.title} ${work.subtitle}`.trim()}
         </Typography>

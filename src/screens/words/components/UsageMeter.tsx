@@ -42,7 +42,7 @@ export function UsageMeter({ quota: { wordCount, wordLimit } }: { quota: WordQuo
       <ProgressTrack fraction={wordCount / wordLimit} label={label} />
       {wordCount >= wordLimit && (
         <Typography variant="caption" color="foregroundSubtle" className="mt-2.5">
-          {isOverLimit ? strings.expiredHint : strings.limitHint}
+          {isOverLimit && isExpired ? strings.expiredHint : strings.limitHint}
         </Typography>
       )}
     </View>

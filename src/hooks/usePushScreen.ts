@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import type { CollectionId } from '../../../lib/catalogue/types';
-import type { StackParams } from '../../../navigation/routes';
+import type { CollectionId } from '../lib/catalogue/types';
+import type { StackParams } from '../navigation/routes';
 
 /** Pushes even onto a screen of the same name, so that Back retraces a chain of related works. */
 export function usePushScreen() {
@@ -17,7 +17,8 @@ export function usePushScreen() {
 
   return {
     openWorkDetail: (workId: string) => pushScreen('WorkDetail', { workId }),
-    openReader: (workId: string) => pushScreen('Reader', { workId }),
+    openReader: (workId: string, passage?: StackParams['Reader']['passage']) =>
+      pushScreen('Reader', { workId, passage }),
     openAuthor: (authorId: string) => pushScreen('Author', { authorId }),
     openCollection: (collectionId: CollectionId) => pushScreen('Collection', { collectionId }),
   };

@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useCatalogue } from '../../../hooks/useCatalogue';
-import { EMPTY_FILTERS, FILTER_NAMES } from '../../../lib/catalogue/facets';
-import type { Filters, SearchResult } from '../../../lib/catalogue/types';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { EMPTY_FILTERS, FILTER_NAMES } from '../../lib/catalogue/facets';
+import type { Filters, SearchResult } from '../../lib/catalogue/types';
 
 export type WorkSearch = ReturnType<typeof useWorkSearch>['search'];
 

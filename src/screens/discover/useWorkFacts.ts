@@ -1,9 +1,9 @@
-import { useAppSelector } from '../../../hooks/storeHooks';
-import { useStrings } from '../../../hooks/useStrings';
-import { formats } from '../../../i18n/formats';
-import type { Work } from '../../../lib/catalogue/types';
-import { estimateMinutes } from '../../../lib/catalogue/workFacts';
-import { selectDownload } from '../../../store/downloadsSlice';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useStrings } from '../../hooks/useStrings';
+import { formats } from '../../i18n/formats';
+import type { Work } from '../../lib/catalogue/types';
+import { estimateMinutes } from '../../lib/catalogue/workFacts';
+import { selectDownload } from '../../store/downloadsSlice';
 
 /** A library work's charCount and durationText are null until it is downloaded. */
 export function useWorkFacts(work: Work) {
