@@ -8,11 +8,12 @@ import torch
 from torch import Tensor, nn
 
 SEED = 0
-HIDDEN_WIDTH = 10
-EPOCH_COUNT = 25
+HIDDEN_WIDTH = 16
+EPOCH_COUNT = 16
 BATCH_SIZE = 256
 LEARNING_RATE = 0.01
-WEIGHT_DECAY = 0.3
+# Divided by the example count: the fewer the examples, the closer a ranker stays to linear.
+WEIGHT_DECAY = 1500
 MIN_DEVIATION = 0.1
 DECIMAL_COUNT = 5
 
@@ -59,8 +60,9 @@ def fit_ranker(features: Tensor, labels: Tensor) -> Ranker:
     standardized = (features - means) / deviations
     ranker = Ranker(features.shape[-1])
     optimizer = torch.optim.AdamW(ranker.linear.parameters(), weight_decay=0.0)
+    weight_decay = WEIGHT_DECAY / len(labels)
     for layer in (ranker.hidden, ranker.output):
-        optimizer.add_param_group({"params": layer.parameters(), "weight_decay": WEIGHT_DECAY})
+        optimizer.add_param_group({"params": layer.parameters(), "weight_decay": weight_decay})
     for epoch in range(EPOCH_COUNT):
         for group in optimizer.param_groups:
             group["lr"] = LEARNING_RATE * (1 - epoch / EPOCH_COUNT)

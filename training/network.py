@@ -49,8 +49,13 @@ class ContextNetwork(nn.Module):
         return mixed + patterns + topics
 
     def encode_candidates(self, candidates: Tensor) -> Tensor:
+        """Averages the identity's vector and the shared features' vector, if each is known."""
         identity, shared = self.candidates.pool(candidates, [1, int(candidates.shape[1]) - 1])
-        return identity + shared
+        has_identity, has_shared = (
+            (vectors.detach().abs().sum(dim=1, keepdim=True) > 0).float()
+            for vectors in (identity, shared)
+        )
+        return (identity + shared) / (has_identity + has_shared).clamp(min=1)
 
     def score_reading_crosses(self, contexts: Tensor, identities: Tensor) -> Tensor:
         """Returns two columns: for sparsely annotated works, and for running text."""
@@ -66,15 +71,15 @@ class ContextNetwork(nn.Module):
 
     def forward(
         self, contexts: Tensor, candidates: Tensor, context_indexes: Tensor
-    ) -> tuple[Tensor, Tensor]:
+    ) -> tuple[Tensor, Tensor, Tensor]:
         """The exported graph. scoreCandidates.ts names the columns of the scores."""
         context_vectors = self.encode_contexts(contexts)
-        products = context_vectors[context_indexes] * self.encode_candidates(candidates)
+        candidate_vectors = self.encode_candidates(candidates)
         identities = candidates[:, 0]
         scores = [
-            products.sum(dim=1, keepdim=True),
+            (context_vectors[context_indexes] * candidate_vectors).sum(dim=1, keepdim=True),
             self.score_reading_crosses(contexts[context_indexes], identities),
             self.score_sense_crosses(contexts[context_indexes], identities),
             (self.attested(identities) > 0).float().unsqueeze(1),
         ]
-        return context_vectors, torch.cat(scores, dim=1)
+        return context_vectors, candidate_vectors, torch.cat(scores, dim=1)

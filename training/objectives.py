@@ -9,7 +9,8 @@ from dataset import MAX_CHOICE_COUNT, ChoiceTask, Features, Indexes
 from network import ContextNetwork
 
 WORD_BLOCK_SIZE = 256
-IDENTITY_DROPOUT_RATE = 0.25
+GLOSSES_ONLY_RATE = 0.25
+IDENTITY_ONLY_RATE = 0.4
 
 
 def compute_word_loss(network: ContextNetwork, rows: Features) -> Tensor:
@@ -20,9 +21,10 @@ def compute_word_loss(network: ContextNetwork, rows: Features) -> Tensor:
     """
     batch = torch.from_numpy(rows)
     candidates = batch[:, network.layout.candidate].clone()
-    # Without its identity a word is only its glosses, as a sense without labels is.
-    is_dropped = (torch.rand(len(batch)) < IDENTITY_DROPOUT_RATE) & (candidates[:, 1] != 0)
-    candidates[is_dropped, 0] = 0
+    # The app also scores glosses without a word (a sense) and a word without glosses (a synonym).
+    draws = torch.rand(len(batch))
+    candidates[(draws < GLOSSES_ONLY_RATE) & (candidates[:, 1] != 0), 0] = 0
+    candidates[draws > 1 - IDENTITY_ONLY_RATE, 1:] = 0
     context_blocks, word_blocks = (
         vectors.unflatten(0, (-1, WORD_BLOCK_SIZE))
         for vectors in (network.encode_contexts(batch), network.encode_candidates(candidates))

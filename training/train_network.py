@@ -124,11 +124,12 @@ class Trainer:
             dynamo=False,
             opset_version=17,
             input_names=["contexts", "candidates", "context_indexes"],
-            output_names=["context_vectors", "scores"],
+            output_names=["context_vectors", "candidate_vectors", "scores"],
             dynamic_axes={
                 "contexts": {0: "context_count"},
                 "context_vectors": {0: "context_count"},
                 "candidates": {0: "candidate_count"},
+                "candidate_vectors": {0: "candidate_count"},
                 "context_indexes": {0: "candidate_count"},
                 "scores": {0: "candidate_count"},
             },

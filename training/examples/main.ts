@@ -5,9 +5,10 @@ import { parseArgs } from 'node:util';
 import { openBundledDictionary } from '../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../scripts/shared/nodeInferenceRuntime';
 import { writeExamples, writeLayout } from './exampleFile';
-import { listReadingRankerExamples, listSenseRankerExamples } from './rankerExamples';
 import { generateReadingExamples } from './readingExamples';
+import { listReadingRankerExamples } from './readingRankerExamples';
 import { listSenseExamples } from './senseExamples';
+import { listSenseRankerExamples } from './senseRankerExamples';
 import { generateWordExamples } from './wordExamples';
 
 const USAGE =
@@ -20,9 +21,12 @@ const corpus = { textDirectory, excludedIdsPath };
 
 const getOutputPath = (fileName: string) => path.join(outputDirectory, fileName);
 
-function writeNetworkExamples(): void {
+async function writeNetworkExamples(): Promise<void> {
   writeLayout(getOutputPath('layout.json'));
-  writeExamples(getOutputPath('senses.bin'), listSenseExamples(sensesPath));
+  writeExamples(
+    getOutputPath('senses.bin'),
+    await listSenseExamples(await openBundledDictionary(), sensesPath),
+  );
   writeExamples(getOutputPath('readings.bin'), generateReadingExamples(corpus));
   writeExamples(getOutputPath('words.bin'), generateWordExamples({ ...corpus, edictPath }));
 }

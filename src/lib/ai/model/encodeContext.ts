@@ -93,6 +93,15 @@ function encodeTopics(words: string[]): number[] {
   );
 }
 
+/** Returns the nearest kanji or katakana word on each side of a word; a missing one is empty. */
+export function findNeighbourWords({ text, start, end }: WordUse): [string, string] {
+  return [
+    findPreviousNeighbour(normalizeText(text.slice(Math.max(0, start - NEIGHBOUR_LENGTH), start)))
+      .word,
+    findNextNeighbour(normalizeText(text.slice(end, end + NEIGHBOUR_LENGTH))).word,
+  ];
+}
+
 /** Encodes the text around a word as hashed features, in the order of CONTEXT_LAYOUT. */
 export function encodeContext({ text, start, end }: WordUse): number[] {
   const before = normalizeText(text.slice(Math.max(0, start - WINDOW_LENGTH), start));

@@ -1,11 +1,12 @@
 // A ranker weighs the model's scores against dictionary facts. training/fit_rankers.py fits it.
 import rankerWeights from './rankerWeights.json';
+import { computeDotProduct } from './vectors';
 
 export type RankerName = keyof typeof rankerWeights;
 
 export type RankingFeatures = Record<string, number | boolean>;
 
-export function computeLogSoftmax(logits: number[]): number[] {
+function computeLogSoftmax(logits: number[]): number[] {
   const maxLogit = Math.max(...logits);
   const sum = logits.reduce((total, logit) => total + Math.exp(logit - maxLogit), 0);
   return logits.map(logit => logit - maxLogit - Math.log(sum));
@@ -18,14 +19,6 @@ export function computeLogSoftmax(logits: number[]): number[] {
 export function normalizeAttestedLogits(logits: (number | null)[]): number[] {
   const [unattested] = computeLogSoftmax([0, ...logits.filter(logit => logit !== null)]);
   return logits.map(logit => (logit ?? 0) + unattested);
-}
-
-export function computeDotProduct(left: ArrayLike<number>, right: ArrayLike<number>): number {
-  let sum = 0;
-  for (let index = 0; index < left.length; index++) {
-    sum += left[index] * right[index];
-  }
-  return sum;
 }
 
 /** Returns the probability of each choice, from a linear layer plus one hidden layer. */

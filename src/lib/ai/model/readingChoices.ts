@@ -2,7 +2,7 @@ import { detectProseStyle } from '../../dictionary/analysisText';
 import type { Ruby, WordCandidate } from '../../dictionary/types';
 import { getPronunciationKey } from '../../japanese/historicalKana';
 import { modernizeKanji } from '../../japanese/oldKanji';
-import { containsKanji } from '../../japanese/scripts';
+import { containsKanji, isKatakana } from '../../japanese/scripts';
 import { alignReading } from './alignReading';
 import { encodeReading, encodeWord } from './encodeCandidate';
 import { normalizeAttestedLogits, type RankingFeatures } from './ranker';
@@ -91,13 +91,23 @@ function describeStyle({ text, offset }: ReadingRequest): RankingFeatures {
 function describeMatch({ text, offset }: ReadingRequest, choice: ReadingChoice): RankingFeatures {
   const { ruby, candidates } = choice;
   const [{ score, entry, end, inflections }] = candidates;
+  const kanji = modernizeKanji(text.slice(ruby.start, ruby.end));
+  // An author's own reading is far more frequent in ruby than in text without ruby.
+  const listedEntries = candidates.flatMap(word =>
+    word.entry && word.authorReading === null && word.headword.includes(kanji) ? [word.entry] : [],
+  );
+  const commonEntry = listedEntries.find(listedEntry => listedEntry.isCommon);
   return {
     dictionaryScore: score,
     isDictionaryBest: score === 0,
     hasReading: ruby.reading !== '',
     hasEntry: entry !== null,
     isName: NAME_TYPES.includes(entry?.senses[0].partsOfSpeech[0] ?? ''),
-    isCommon: entry?.isCommon ?? false,
+    isListedReading: listedEntries.length > 0,
+    isCommonReading: commonEntry !== undefined,
+    commonReadingLogFrequency: Math.log1p(commonEntry?.frequency ?? 0),
+    isCommonCompound: commonEntry !== undefined && kanji.length > 1,
+    isKatakanaReading: isKatakana(ruby.reading),
     logFrequency: Math.log1p(entry?.frequency ?? 0),
     kanjiCount: Math.min(ruby.end - ruby.start, 4),
     okuriganaLength: Math.min(end - ruby.end, 3),

@@ -8,7 +8,7 @@ export interface Query {
   candidates: number[][];
 }
 
-/** The columns of the model's `scores` output. All but isAttested are log odds. */
+/** What the model says of one candidate. The numbers are log odds. */
 export interface CandidateScores {
   /** How well the candidate's vector matches the context vector. */
   fit: number;
@@ -19,6 +19,8 @@ export interface CandidateScores {
   senseEvidence: number;
   /** True for a reading or sense that occurs in the training labels. */
   isAttested: boolean;
+  /** All zeros if the model does not know the candidate. */
+  vector: Float32Array;
 }
 
 export interface QueryResult {
@@ -52,8 +54,10 @@ async function runQueries(model: ContextModel, queries: Query[]): Promise<QueryR
   return queries.map((query, index) => ({
     contextVector: getRow(outputs.context_vectors, index),
     scores: query.candidates.map(() => {
+      const vector = getRow(outputs.candidate_vectors, candidateIndex);
       const row = getRow(outputs.scores, candidateIndex++);
       return {
+        vector,
         fit: row[0],
         sparseRubyEvidence: row[1],
         runningTextEvidence: row[2],

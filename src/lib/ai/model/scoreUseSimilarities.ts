@@ -1,12 +1,7 @@
 import { encodeGlosses } from './encodeCandidate';
-import { computeDotProduct } from './ranker';
+import { computeCosine } from './vectors';
 import { scoreCandidates } from './scoreCandidates';
 import type { ContextModel, WordUse } from './types';
-
-function computeCosine(left: Float32Array, right: Float32Array): number {
-  const squaredNorms = computeDotProduct(left, left) * computeDotProduct(right, right);
-  return computeDotProduct(left, right) / Math.sqrt(squaredNorms);
-}
 
 /** Scores from -1 to 1 how much the context of each of otherUses resembles that of use. */
 export async function scoreUseSimilarities(

@@ -1,9 +1,11 @@
 import type { DictionaryEntry, Sense } from '../../dictionary/types';
 import { containsKanji } from '../../japanese/scripts';
 import { encodeGlosses, encodeSense, encodeWord } from './encodeCandidate';
+import { findNeighbourWords } from './encodeContext';
 import { normalizeAttestedLogits, type RankingFeatures } from './ranker';
 import { type CandidateScores, type Query, scoreCandidates } from './scoreCandidates';
 import type { ContextModel, WordUse } from './types';
+import { computeCosine } from './vectors';
 
 export interface SenseRequest {
   use: WordUse;
@@ -20,6 +22,8 @@ export interface SenseDescription {
 
 interface SenseScores {
   glossFit: number;
+  /** The vector of the words in the glosses' parentheses, such as "(e.g. lock)". */
+  noteVector: Float32Array;
   synonymFits: number[];
   /** Undefined if no label has this sense. */
   label: CandidateScores | undefined;
@@ -27,6 +31,7 @@ interface SenseScores {
 
 const MAX_SYNONYM_COUNT = 6;
 const CONTEXT_LENGTH = 6;
+const NOTE_PATTERN = /(?<=\((?:e\.g\. )?)(?!e\.g\.)[^()]+/g;
 const RESTRICTED_TAGS = ['slang', 'colloquial', 'abbreviation', 'technical', 'vulgar'];
 
 /** A label may name the entry by any of its spellings. */
@@ -38,6 +43,7 @@ function encodeSenses(entry: DictionaryEntry): number[][][] {
   const spellings = listSpellings(entry);
   return entry.senses.map(sense => [
     encodeGlosses(sense.glosses),
+    encodeGlosses(sense.glosses.join().match(NOTE_PATTERN) ?? []),
     ...spellings.map(spelling => encodeSense(spelling, entry.reading, sense.number)),
     ...sense.synonyms.slice(0, MAX_SYNONYM_COUNT).map(synonym => encodeWord(synonym.text)),
   ]);
@@ -48,6 +54,7 @@ function readSenseScores(entry: DictionaryEntry, scores: CandidateScores[]): Sen
   const spellingCount = listSpellings(entry).length;
   return entry.senses.map(sense => ({
     glossFit: unread.splice(0, 1)[0].fit,
+    noteVector: unread.splice(0, 1)[0].vector,
     label: unread.splice(0, spellingCount).find(score => score.isAttested),
     synonymFits: unread
       .splice(0, Math.min(sense.synonyms.length, MAX_SYNONYM_COUNT))
@@ -94,12 +101,17 @@ function describeLabels(scores: SenseScores[]): RankingFeatures[] | null {
   }));
 }
 
-function describeEntry({ use, entry }: SenseRequest, scores: SenseScores[]): SenseDescription {
+function describeEntry({ use, entry }: SenseRequest, results: CandidateScores[]): SenseDescription {
+  const [previousWord, nextWord, ...senseResults] = results;
+  const scores = readSenseScores(entry, senseResults);
   const bestGlossFit = Math.max(...scores.map(score => score.glossFit));
-  const features = scores.map(({ glossFit, synonymFits }, index) => ({
+  const features = scores.map(({ glossFit, noteVector, synonymFits }, index) => ({
     isFirst: index === 0,
     logRank: Math.log1p(index),
     glossFit: glossFit - bestGlossFit,
+    previousWordSimilarity: computeCosine(noteVector, previousWord.vector),
+    nextWordSimilarity: computeCosine(noteVector, nextWord.vector),
+    hasNote: noteVector.some(Boolean),
     hasSynonyms: synonymFits.length > 0,
     synonymFit: synonymFits.reduce((mean, fit) => mean + fit / synonymFits.length, 0),
     ...describeGrammar(use, entry.senses[index]),
@@ -118,10 +130,11 @@ export async function describeSenses(
 ): Promise<SenseDescription[]> {
   const queries = requests.map(({ use, entry }): Query => ({
     use,
-    candidates: encodeSenses(entry).flat(),
+    candidates: [
+      ...findNeighbourWords(use).map(word => encodeWord(word)),
+      ...encodeSenses(entry).flat(),
+    ],
   }));
   const [results] = await scoreCandidates(model, [queries]);
-  return requests.map((request, index) =>
-    describeEntry(request, readSenseScores(request.entry, results[index].scores)),
-  );
+  return requests.map((request, index) => describeEntry(request, results[index].scores));
 }

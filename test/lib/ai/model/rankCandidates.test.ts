@@ -44,7 +44,7 @@ test('keeps the whole inflected word as the match', async () => {
 });
 
 test('keeps a particle first', async () => {
-  const [best] = await lookupWithModel('山[から]風が吹く。');
+  const [best] = await lookupWithModel('山[から]雲が下りる。');
 
   expect(best.entry?.senses[0].partsOfSpeech).toContain('particle');
 });

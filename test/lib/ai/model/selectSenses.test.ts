@@ -28,6 +28,19 @@ test.each([
   expect(rankedSenses[0].sense.glosses).toContain(expectedGloss);
 });
 
+test.each([
+  ['少年は手紙を[読んだ]。', '読む', 'よむ'],
+  ['一人の[男]が立っていた。', '男', 'おとこ'],
+  ['窓から遠い山を[見た]。', '見る', 'みる'],
+])(
+  'selects the usual sense in %s, which the labels hardly mark',
+  async (text, headword, reading) => {
+    const { rankedSenses } = await selectSense(text, headword, reading);
+
+    expect(rankedSenses[0].sense.number).toBe(1);
+  },
+);
+
 test('ranks the senses of an entry without labels by the context', async () => {
   const model = await loadBundledModel();
   const requests = [

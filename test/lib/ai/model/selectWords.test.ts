@@ -19,6 +19,10 @@ test('reads one kanji in two ways within a passage', async () => {
   expect(await listAddedReadings({ text })).toEqual(['まち', 'かど', 'ま', 'つの', 'は', 'うし']);
 });
 
+test("gives a common word its ordinary reading, not an author's", async () => {
+  expect(await listAddedReadings({ text: '母親の思想' })).toEqual(['ははおや', 'しそう']);
+});
+
 test("adds no reading to a word with the author's ruby", async () => {
   const passage = { text: '山の雪', rubies: [{ start: 0, end: 1, reading: 'やま' }] };
 
