@@ -32,11 +32,15 @@ interface SenseScores {
 const MAX_SYNONYM_COUNT = 6;
 const CONTEXT_LENGTH = 6;
 const NOTE_PATTERN = /(?<=\((?:e\.g\. )?)(?!e\.g\.)[^()]+/g;
+/** The labels give the auxiliary senses of する the numbers 11 to 13; EDICT has them at 15 to 17. */
+const MISNUMBERED_READING = 'する';
 const RESTRICTED_TAGS = ['slang', 'colloquial', 'abbreviation', 'technical', 'vulgar'];
 
-/** A label may name the entry by any of its spellings. */
+/** A label may name the entry by any of its spellings. Misnumbered labels are not looked up. */
 function listSpellings(entry: DictionaryEntry): string[] {
-  return [...new Set([...entry.spellings, entry.reading])];
+  return entry.reading === MISNUMBERED_READING
+    ? []
+    : [...new Set([...entry.spellings, entry.reading])];
 }
 
 function encodeSenses(entry: DictionaryEntry): number[][][] {

@@ -1,12 +1,9 @@
-import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { createCandidateRanker } from '../../../../src/lib/ai/model/rankCandidates';
-import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
+import { getDictionary } from './bundledData';
 import { lookupWord } from '../../../../src/lib/dictionary/lookupWord';
 import type { Ruby } from '../../../../src/lib/dictionary/types';
 import { createUse } from './createUse';
-
-const getDictionary = memoizeAsync(openBundledDictionary);
 
 async function lookupWithModel(markedText: string, rubies: Ruby[] = []) {
   const { text, start } = createUse(markedText);

@@ -1,12 +1,9 @@
-import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { selectSenses } from '../../../../src/lib/ai/model/selectSenses';
 import { describeSenses } from '../../../../src/lib/ai/model/senseChoices';
-import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
+import { getDictionary } from './bundledData';
 import { findEntries } from '../../../../src/lib/dictionary/findEntries';
 import { createUse } from './createUse';
-
-const getDictionary = memoizeAsync(openBundledDictionary);
 
 async function createRequest(markedText: string, headword: string, reading: string) {
   const [entry] = await findEntries(await getDictionary(), { headword, reading });
@@ -40,6 +37,12 @@ test.each([
     expect(rankedSenses[0].sense.number).toBe(1);
   },
 );
+
+test('ignores the misnumbered labels of する', async () => {
+  const { rankedSenses } = await selectSense('深く決意[した]。', '為る', 'する');
+
+  expect(rankedSenses[0].sense.glosses.join()).toMatch(/^to do|^verbalizing suffix/);
+});
 
 test('ranks the senses of an entry without labels by the context', async () => {
   const model = await loadBundledModel();

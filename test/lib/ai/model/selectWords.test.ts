@@ -1,11 +1,8 @@
-import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
 import { findMissingRubies, selectWords } from '../../../../src/lib/ai/model/selectWords';
-import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
+import { getDictionary } from './bundledData';
 import { segmentIntoCandidates } from '../../../../src/lib/dictionary/segmentText';
 import type { Passage } from '../../../../src/lib/dictionary/types';
-
-const getDictionary = memoizeAsync(openBundledDictionary);
 
 async function listAddedReadings(passage: Passage): Promise<string[]> {
   const candidateLists = await segmentIntoCandidates(await getDictionary(), passage);
