@@ -1,6 +1,6 @@
 import { openBundledDictionary } from '../../../../scripts/dictionary/openDictionary';
 import { loadBundledModel } from '../../../../scripts/shared/nodeInferenceRuntime';
-import { memoizeAsync } from '../../../../src/lib/memoizeAsync';
+import { memoizeAsync } from '../../../../src/lib/async/memoizeAsync';
 
 const LOAD_TIMEOUT_MILLISECONDS = 60_000;
 
