@@ -113,6 +113,8 @@ test('an occurrence downloads its work again', async ({ page }) => {
   await launchApp(page);
   await openWords(page, 1);
   await getWordRows(page, '正直').click();
+  // The dictionary's senses move the passages down when they arrive.
+  await expect(page.getByText('honestly; frankly')).toBeVisible();
   await pressButton(page, /正直という/);
   expect(await findTextPoints(page, '秋の終わり')).toHaveLength(5);
 });
