@@ -18,10 +18,13 @@ export const scenes: Scene[] = [
     name: 'discover',
     async run({ page, language, capture }) {
       const strings = discoverStrings[language];
+      // The lower sections and search results are rendered in the background.
+      await page.getByRole('heading', { name: strings.collections.library }).waitFor();
       await capture('discover');
       await scrollDown(page, 800);
       await capture('discover-rows');
       await searchCatalogue(page, 'zzz');
+      await page.getByText(strings.noResults).waitFor();
       await capture('discover-no-results');
       await searchCatalogue(page, 'akutagawa');
       await pressButton(page, strings.filterNames.category);
@@ -39,6 +42,7 @@ export const scenes: Scene[] = [
     async run({ page, language, capture }) {
       const { back } = commonStrings[language];
       await searchCatalogue(page, '銀河鉄道の夜');
+      await page.getByText(/^(\d+ works|\d+作品)$/).waitFor();
       await capture('discover-editions');
       await openWorkDetail(page, '羅生門');
       await capture('work-detail');
